@@ -1,0 +1,31 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { validate as validateDni } from 'stdnum/lib/cjs/es/dni.js';
+import { validate as validateNie } from 'stdnum/lib/cjs/es/nie.js';
+
+const DNI_PATTERN = /^\d{8}[A-Z]$/;
+const NIE_PATTERN = /^[XYZ]\d{7}[A-Z]$/;
+
+/** Normalizes a national ID, tax ID or invite code. */
+export function normalizeIdentifier(text: string): string {
+  return text.toUpperCase().replace(/[\s.\u2010-\u2015-]/g, '');
+}
+
+export function hasSpanishIdFormat(identifier: string): boolean {
+  return DNI_PATTERN.test(identifier) || NIE_PATTERN.test(identifier);
+}
+
+/** True for a DNI or NIE whose check letter is correct. */
+export function isValidSpanishId(identifier: string): boolean {
+  if (DNI_PATTERN.test(identifier)) return validateDni(identifier).isValid;
+  return NIE_PATTERN.test(identifier) && validateNie(identifier).isValid;
+}
+
+/** Returns the number in E.164. A number without a country code is Spanish. */
+export function parsePhoneNumber(text: string): string | null {
+  const phoneNumber = parsePhoneNumberFromString(text, 'ES');
+  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+}
+
+export function formatPhoneNumber(e164Number: string): string {
+  return parsePhoneNumberFromString(e164Number)?.formatInternational() ?? e164Number;
+}

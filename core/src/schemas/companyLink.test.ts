@@ -1,0 +1,12 @@
+import { expect, it } from 'vitest';
+import { inviteCodeRequestSchema } from './companyLink';
+
+it('ignores case, spaces and hyphens in an invite code', () => {
+  expect(inviteCodeRequestSchema.parse({ inviteCode: ' ab23-cd45 ' })).toEqual({
+    inviteCode: 'AB23CD45',
+  });
+});
+
+it('rejects an incomplete invite code', () => {
+  expect(inviteCodeRequestSchema.safeParse({ inviteCode: 'AB23-CD4' }).success).toBe(false);
+});
