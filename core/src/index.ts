@@ -7,6 +7,8 @@ export * from './fileTypes';
 export * from './gauge';
 export * from './identifiers';
 export * from './limits';
+export * from './reading/categories';
+export * from './reading/mergeReadings';
 export * from './reminders';
 export * from './reminderText';
 export * from './renewalAdvice';
