@@ -1,0 +1,151 @@
+import type { DocumentRecord } from '@vigenta/core';
+import type { RecordsApi } from '../../api/backend';
+import type { CacheUpdater } from './cacheUpdater';
+import type { PageDownloader } from './pageDownloader';
+import {
+  assertNotAborted,
+  hasErrorCode,
+  isConflict,
+  LocalFileMissingError,
+  toSyncFailure,
+} from './syncFailures';
+import {
+  updateSave,
+  type DeleteOperation,
+  type Operation,
+  type QueuedPage,
+  type SaveOperation,
+} from './walletState';
+import type { WalletStore } from './walletStore';
+
+export interface SendDependencies {
+  store: WalletStore;
+  records: RecordsApi;
+  cacheUpdater: CacheUpdater;
+  pageDownloader: PageDownloader;
+}
+
+interface SendContext extends SendDependencies {
+  signal: AbortSignal;
+  onPageProgress: (fileName: string, fraction: number) => void;
+}
+
+async function uploadPage(
+  { records, pageDownloader, signal, onPageProgress }: SendContext,
+  { fileName, mime }: QueuedPage,
+): Promise<QueuedPage> {
+  // Checked first, because the upload of a missing file fails like a network error.
+  if (!(await pageDownloader.ensureFile(fileName))) {
+    throw new LocalFileMissingError(`File ${fileName} is not in FileStorage`);
+  }
+  assertNotAborted(signal);
+  const { id } = await records.uploadFile(
+    { fileName, mime },
+    { signal, onProgress: (fraction) => onPageProgress(fileName, fraction) },
+  );
+  return { fileName, mime, fileId: id };
+}
+
+function storePages({ store }: SendContext, { id, pages }: SaveOperation): Promise<void> {
+  return store.commitServerResult((state) => updateSave(state, id, (save) => ({ ...save, pages })));
+}
+
+function sendRecord(
+  { records, signal }: SendContext,
+  save: SaveOperation,
+): Promise<DocumentRecord> {
+  assertNotAborted(signal);
+  const content = { ...save.fields, fileIds: save.pages.flatMap((page) => page.fileId ?? []) };
+  return save.kind === 'create'
+    ? records.addDocument({ ...content, id: save.documentId, replacesId: save.replacesId })
+    : records.editDocument(save.documentId, { ...content, revision: save.baseRevision });
+}
+
+/** Marks the save as failed, or rethrows `error` if it is transient. */
+async function handleSaveError(
+  { store, cacheUpdater }: SendContext,
+  { id }: SaveOperation,
+  error: unknown,
+  pageIndex: number | null,
+): Promise<void> {
+  const failure = toSyncFailure(error, pageIndex);
+  if (failure === null) throw error;
+  // Either resolution of a conflict needs the server's version, and must then work offline.
+  if (isConflict(failure)) await cacheUpdater.refreshList();
+  await store.commitServerResult((state) =>
+    updateSave(state, id, (save) => ({ ...save, failure })),
+  );
+}
+
+function replacePage(save: SaveOperation, pageIndex: number, newPage: QueuedPage): SaveOperation {
+  return {
+    ...save,
+    pages: save.pages.map((page, index) => (index === pageIndex ? newPage : page)),
+  };
+}
+
+function clearFileIds(save: SaveOperation, fileIds: (string | null)[]): SaveOperation {
+  const pages = save.pages.map((page) =>
+    fileIds.includes(page.fileId) ? { ...page, fileId: null } : page,
+  );
+  return { ...save, pages };
+}
+
+async function sendSave(context: SendContext, queuedSave: SaveOperation): Promise<void> {
+  let save = queuedSave;
+  for (const [pageIndex, page] of queuedSave.pages.entries()) {
+    if (page.fileId !== null) continue;
+    try {
+      save = replacePage(save, pageIndex, await uploadPage(context, page));
+    } catch (error) {
+      return handleSaveError(context, save, error, pageIndex);
+    }
+    await storePages(context, save);
+  }
+  // An earlier attempt's write may have failed. The ids must be durable before the record is sent,
+  // because the server recognizes a repeated edit by its content.
+  await storePages(context, save);
+
+  try {
+    const record = await sendRecord(context, save);
+    await context.cacheUpdater.confirmWrite({ kind: 'save', save, record });
+  } catch (error) {
+    // The server deletes an unattached upload after 24 hours. Only ids from before this attempt
+    // can have expired, which bounds the repetition.
+    const missingIds = hasErrorCode(error, 'files_missing')
+      ? (error.details.missingFileIds ?? [])
+      : [];
+    const hasExpiredUpload = missingIds.some((id) =>
+      queuedSave.pages.some((page) => page.fileId === id),
+    );
+    if (!hasExpiredUpload) return handleSaveError(context, save, error, null);
+    await storePages(context, clearFileIds(save, missingIds));
+  }
+}
+
+async function sendDeletion(
+  { records, cacheUpdater, signal }: SendContext,
+  deletion: DeleteOperation,
+): Promise<void> {
+  // Any one version that exists identifies the chain. If none exists, the deletion is complete.
+  for (const documentId of deletion.documentIds) {
+    assertNotAborted(signal);
+    try {
+      await records.deleteDocument(documentId, deletion.scope);
+      break;
+    } catch (error) {
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    }
+  }
+  await cacheUpdater.confirmWrite({ kind: 'delete', deletion });
+}
+
+/**
+ * Makes one attempt. Resolves when the operation is complete, marked as failed, or ready for an
+ * immediate next attempt. Rejects after a transient error.
+ */
+export function sendOperation(context: SendContext, operation: Operation): Promise<void> {
+  return operation.kind === 'delete'
+    ? sendDeletion(context, operation)
+    : sendSave(context, operation);
+}
