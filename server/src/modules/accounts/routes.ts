@@ -1,0 +1,91 @@
+import {
+  otpRequestSchema,
+  otpVerifyRequestSchema,
+  refreshTokenRequestSchema,
+  sessionSchema,
+  signInRequestSchema,
+  signUpRequestSchema,
+} from '@vigenta/core';
+import { defineRoute } from '../../platform/http/route';
+import { AUTH_REQUESTS_PER_IP } from './rateLimits';
+import { deleteAccount, requestCode, signInWithCode, signInWithPassword } from './service';
+import { refreshSession, revokeSession } from './sessions';
+
+export const accountRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/auth/sign-up',
+    summary: 'Mail a sign-up code. The password takes effect only when it is sent with that code',
+    access: 'public',
+    rateLimit: AUTH_REQUESTS_PER_IP,
+    body: signUpRequestSchema,
+    response: { status: 202 },
+    handle: (context, { body }) => requestCode(context, 'signUp', body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/otp/request',
+    summary: 'Mail a sign-in code',
+    access: 'public',
+    rateLimit: AUTH_REQUESTS_PER_IP,
+    body: otpRequestSchema,
+    response: { status: 202 },
+    handle: (context, { body }) => requestCode(context, 'signIn', body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/password-reset',
+    summary: 'Mail a code for setting a new password',
+    access: 'public',
+    rateLimit: AUTH_REQUESTS_PER_IP,
+    body: otpRequestSchema,
+    response: { status: 202 },
+    handle: (context, { body }) => requestCode(context, 'passwordReset', body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/otp/verify',
+    summary: 'Sign in with a mailed code, and optionally set the password',
+    access: 'public',
+    rateLimit: AUTH_REQUESTS_PER_IP,
+    body: otpVerifyRequestSchema,
+    response: { status: 200, schema: sessionSchema },
+    handle: (context, { body }) => signInWithCode(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/sign-in',
+    summary: 'Sign in with a password',
+    access: 'public',
+    rateLimit: AUTH_REQUESTS_PER_IP,
+    body: signInRequestSchema,
+    response: { status: 200, schema: sessionSchema },
+    handle: (context, { body }) => signInWithPassword(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/refresh',
+    summary: 'Exchange a refresh token for new tokens',
+    access: 'public',
+    body: refreshTokenRequestSchema,
+    response: { status: 200, schema: sessionSchema },
+    handle: (context, { body }) => refreshSession(context, body.refreshToken),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/sign-out',
+    summary: 'End the session of a refresh token',
+    access: 'public',
+    body: refreshTokenRequestSchema,
+    response: { status: 204 },
+    handle: (context, { body }) => revokeSession(context, body.refreshToken),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/account',
+    summary: 'Delete the account with all of its data and files',
+    access: 'user',
+    response: { status: 204 },
+    handle: (context, { caller }) => deleteAccount(context, caller.userId),
+  }),
+];

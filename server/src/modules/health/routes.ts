@@ -1,0 +1,16 @@
+import * as z from 'zod/mini';
+import { defineRoute } from '../../platform/http/route';
+
+export const healthRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/health',
+    summary: 'Check that the database answers',
+    access: 'public',
+    response: { status: 200, schema: z.object({ status: z.string() }) },
+    async handle({ database }) {
+      await database.query('SELECT 1');
+      return { status: 'ok' };
+    },
+  }),
+];
