@@ -30,14 +30,15 @@ export function upsertVersion<T extends Version>(documents: T[], saved: T): T[] 
   return markLatestAsCurrent(updatedDocuments, saved.chainId);
 }
 
-export function isDeletedBy(document: Version, deletion: DeleteOperation): boolean {
-  return deletion.scope === 'all'
-    ? document.chainId === deletion.chainId
-    : deletion.documentIds.includes(document.id);
-}
-
 /** Removes the deleted versions, and restores the latest remaining one as the server does. */
-export function removeVersions<T extends Version>(documents: T[], deletion: DeleteOperation): T[] {
-  const remainingDocuments = documents.filter((document) => !isDeletedBy(document, deletion));
-  return markLatestAsCurrent(remainingDocuments, deletion.chainId);
+export function removeVersions<T extends Version>(
+  documents: T[],
+  { documentIds, scope }: DeleteOperation,
+): T[] {
+  const target = documents.find(({ id }) => documentIds.includes(id));
+  if (target === undefined) return documents;
+  const remainingDocuments = documents.filter((document) =>
+    scope === 'all' ? document.chainId !== target.chainId : document !== target,
+  );
+  return markLatestAsCurrent(remainingDocuments, target.chainId);
 }

@@ -7,6 +7,7 @@ import { isConflict } from './syncFailures';
 import {
   copyFileIds,
   findCachedDocument,
+  findEditRange,
   isSave,
   listSaves,
   updateSave,
@@ -29,9 +30,18 @@ function findDocument(state: WalletState, documentId: string): ProjectedDocument
   return projectDocuments(state).find(({ id }) => id === documentId);
 }
 
-/** The document is unknown if another phone deleted it while this phone's form was open. */
+function listDocumentIds(operation: Operation): string[] {
+  if (operation.kind === 'delete') return operation.documentIds;
+  if (operation.kind === 'edit' || operation.replacesId === null) return [operation.documentId];
+  return [operation.replacesId, operation.documentId];
+}
+
+/** A draft can outlive its document's cache entry, through a sign-out or a remote deletion. */
 function getChainId(state: WalletState, documentId: string): string {
-  return findDocument(state, documentId)?.chainId ?? documentId;
+  const chainMember =
+    findDocument(state, documentId) ??
+    state.queue.find((operation) => listDocumentIds(operation).includes(documentId));
+  return chainMember?.chainId ?? documentId;
 }
 
 function findFailedSave(state: WalletState, documentId: string): SaveOperation | undefined {
@@ -53,16 +63,13 @@ export function enqueueEdit(
   input: SaveInput,
   baseRevision: number,
 ): WalletState {
-  const { localEdits = null, pages = [] } = findCachedDocument(state, input.documentId) ?? {};
-  const isFollowedByLocalEdits =
-    localEdits !== null &&
-    localEdits.fromRevision <= baseRevision &&
-    baseRevision < localEdits.toRevision;
+  const attachedPages = findCachedDocument(state, input.documentId)?.pages ?? [];
   const edit: EditOperation = {
     ...createSave(input, getChainId(state, input.documentId)),
     kind: 'edit',
-    pages: copyFileIds(input.content.pages, pages),
-    baseRevision: isFollowedByLocalEdits ? localEdits.toRevision : baseRevision,
+    pages: copyFileIds(input.content.pages, attachedPages),
+    // This phone's earlier edits may have synced while the form was open, which is no conflict.
+    baseRevision: findEditRange(state, input.documentId, baseRevision)?.toRevision ?? baseRevision,
   };
   return { ...state, queue: [...state.queue, edit] };
 }
@@ -123,7 +130,7 @@ function enqueueChainDeletion(state: WalletState, documentId: string): WalletSta
     .map(({ record }) => record.id);
   const queuedIds = state.queue
     .filter((operation) => operation.chainId === chainId)
-    .flatMap((operation) => (isSave(operation) ? [operation.documentId] : operation.documentIds));
+    .flatMap(listDocumentIds);
   const deletion: DeleteOperation = {
     id: createUuid(),
     kind: 'delete',

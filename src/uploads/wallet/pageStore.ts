@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { FileStorage } from '../../device/storage';
 import { createEmitter, type Unsubscribe } from '../../device/subscription';
 import { isAccountFile } from '../pageFiles';
-import { isDeletedBy } from './chains';
+import { projectDocuments } from './projectDocuments';
 import { isSave, type WalletState } from './walletState';
 import type { WalletStore } from './walletStore';
 
@@ -28,12 +28,11 @@ export interface PageStore {
   close(): Promise<void>;
 }
 
-function getReferencedFileNames({ cache, queue }: WalletState): Set<string> {
-  const deletions = queue.filter((operation) => operation.kind === 'delete');
-  const documents = cache.filter(
-    ({ record }) => !deletions.some((deletion) => isDeletedBy(record, deletion)),
-  );
-  const pages = [...documents, ...queue.filter(isSave)].flatMap((owner) => owner.pages);
+/** Includes the pages that a queued edit removes, because the edit can still be discarded. */
+function getReferencedFileNames(state: WalletState): Set<string> {
+  const visibleIds = new Set(projectDocuments(state).map(({ id }) => id));
+  const documents = state.cache.filter(({ record }) => visibleIds.has(record.id));
+  const pages = [...documents, ...state.queue.filter(isSave)].flatMap((owner) => owner.pages);
   return new Set(pages.map((page) => page.fileName));
 }
 

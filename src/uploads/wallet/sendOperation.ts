@@ -110,16 +110,18 @@ async function sendSave(context: SendContext, queuedSave: SaveOperation): Promis
     const record = await sendRecord(context, save);
     await context.cacheUpdater.confirmWrite({ kind: 'save', save, record });
   } catch (error) {
-    // The server deletes an unattached upload after 24 hours. Only ids from before this attempt
-    // can have expired, which bounds the repetition.
-    const missingIds = hasErrorCode(error, 'files_missing')
-      ? (error.details.missingFileIds ?? [])
-      : [];
-    const hasExpiredUpload = missingIds.some((id) =>
-      queuedSave.pages.some((page) => page.fileId === id),
-    );
-    if (!hasExpiredUpload) return handleSaveError(context, save, error, null);
-    await storePages(context, clearFileIds(save, missingIds));
+    if (hasErrorCode(error, 'files_missing')) {
+      // The server deletes an unattached upload after 24 hours, and a page that an edit removes.
+      const missingIds = error.details.missingFileIds ?? [];
+      await storePages(context, clearFileIds(save, missingIds));
+      // If only this attempt's own uploads are missing, an immediate retry could loop.
+      const hasStaleId = missingIds.some((id) =>
+        queuedSave.pages.some((page) => page.fileId === id),
+      );
+      if (!hasStaleId) throw error;
+    } else {
+      await handleSaveError(context, save, error, null);
+    }
   }
 }
 

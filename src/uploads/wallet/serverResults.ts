@@ -6,6 +6,7 @@ import { hasSameContent } from './projectDocuments';
 import {
   copyFileIds,
   findCachedDocument,
+  findEditRange,
   isSave,
   updateSave,
   type CachedDocument,
@@ -35,7 +36,7 @@ function cacheRecords(state: WalletState, records: DocumentRecord[]): WalletStat
       mime,
       fileId: id,
     }));
-    return { record, pages, localEdits: previous?.localEdits ?? null };
+    return { record, pages };
   });
   return { ...state, cache };
 }
@@ -55,7 +56,9 @@ export function applyServerList(
   concurrentWrites: ConfirmedWrite[],
 ): WalletState {
   const currentRecords = concurrentWrites.reduce(applyWriteToRecords, records);
-  return { ...cacheRecords(state, currentRecords), hasServerList: true };
+  const documentIds = new Set(currentRecords.map((record) => record.id));
+  const editRanges = state.editRanges.filter((range) => documentIds.has(range.documentId));
+  return { ...cacheRecords(state, currentRecords), editRanges, hasServerList: true };
 }
 
 function removeOperation(state: WalletState, { id }: Operation): WalletState {
@@ -82,14 +85,13 @@ function recordLocalEdit(state: WalletState, edit: EditOperation, toRevision: nu
       ? { ...operation, baseRevision: toRevision }
       : operation,
   );
-  const cache = state.cache.map((document) => {
-    if (document.record.id !== documentId) return document;
-    const { localEdits } = document;
-    const fromRevision =
-      localEdits?.toRevision === baseRevision ? localEdits.fromRevision : baseRevision;
-    return { ...document, localEdits: { fromRevision, toRevision } };
-  });
-  return { ...state, cache, queue };
+  const fromRevision = findEditRange(state, documentId, baseRevision)?.fromRevision ?? baseRevision;
+  const otherRanges = state.editRanges.filter((range) => range.documentId !== documentId);
+  return {
+    ...state,
+    queue,
+    editRanges: [...otherRanges, { documentId, fromRevision, toRevision }],
+  };
 }
 
 function completeSave(

@@ -11,8 +11,13 @@ export interface AttachedPage extends StoredFile {
 export interface CachedDocument {
   record: DocumentRecord;
   pages: AttachedPage[];
-  /** The latest range of revisions between which only this phone edited the document. */
-  localEdits: { fromRevision: number; toRevision: number } | null;
+}
+
+/** The latest range of revisions between which only this phone edited a document. */
+export interface LocalEditRange {
+  documentId: string;
+  fromRevision: number;
+  toRevision: number;
 }
 
 export interface QueuedPage extends StoredFile {
@@ -55,12 +60,13 @@ export interface DeleteOperation extends BaseOperation {
 export type SaveOperation = CreateOperation | EditOperation;
 export type Operation = SaveOperation | DeleteOperation;
 
-/** Immutable. `CachedDocument` and `Operation` are stored formats: see `walletStorage.ts`. */
+/** Immutable. The item types of its lists are stored formats: see `walletStorage.ts`. */
 export interface WalletState {
   accountId: string;
   /** False until a complete list has been received. `cache` can hold saved documents before that. */
   hasServerList: boolean;
   cache: CachedDocument[];
+  editRanges: LocalEditRange[];
   queue: Operation[];
 }
 
@@ -77,6 +83,20 @@ export function findCachedDocument(
   documentId: string,
 ): CachedDocument | undefined {
   return state.cache.find(({ record }) => record.id === documentId);
+}
+
+/** Returns the document's range if it contains `revision`. */
+export function findEditRange(
+  state: WalletState,
+  documentId: string,
+  revision: number,
+): LocalEditRange | undefined {
+  return state.editRanges.find(
+    (range) =>
+      range.documentId === documentId &&
+      range.fromRevision <= revision &&
+      revision <= range.toRevision,
+  );
 }
 
 export function updateSave(

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../device/storage';
 import { createStoredList } from './storedList';
-import type { CachedDocument, Operation, WalletState } from './walletState';
+import type { CachedDocument, LocalEditRange, Operation, WalletState } from './walletState';
 
 /** Increment when `CachedDocument` changes. A cache in another format is fetched again. */
 const CACHE_FORMAT_VERSION = 1;
@@ -10,10 +10,13 @@ const QUEUE_FORMAT_VERSION = 1;
 
 type CacheState = Pick<WalletState, 'cache' | 'hasServerList'>;
 
+/** Survives sign-out. A draft does too, and its base revision depends on `editRanges`. */
+type QueueState = Pick<WalletState, 'queue' | 'editRanges'>;
+
 export interface WalletStorage {
   readState(): Promise<WalletState>;
   writeCache(state: CacheState): Promise<void>;
-  writeQueue(queue: Operation[]): Promise<void>;
+  writeQueue(state: QueueState): Promise<void>;
   removeCache(): Promise<void>;
   removeQueue(): Promise<void>;
 }
@@ -31,6 +34,11 @@ export function createWalletStorage(storage: KeyValueStorage, accountId: string)
     `${keyPrefix}/queue`,
     QUEUE_FORMAT_VERSION,
   );
+  const storedEditRanges = createStoredList<LocalEditRange>(
+    storage,
+    `${keyPrefix}/editRanges`,
+    QUEUE_FORMAT_VERSION,
+  );
 
   async function readCache(): Promise<CacheState> {
     try {
@@ -46,18 +54,28 @@ export function createWalletStorage(storage: KeyValueStorage, accountId: string)
 
   return {
     async readState() {
-      const [cacheState, queue] = await Promise.all([readCache(), storedQueue.readItems()]);
-      return { accountId, ...cacheState, queue };
+      const [cacheState, queue, editRanges] = await Promise.all([
+        readCache(),
+        storedQueue.readItems(),
+        storedEditRanges.readItems(),
+      ]);
+      return { accountId, ...cacheState, queue, editRanges };
     },
     async writeCache({ cache, hasServerList }) {
       await storedCache.writeItems(cache);
       await storage.setItem(serverListFlagKey, String(hasServerList));
     },
-    writeQueue: storedQueue.writeItems,
+    async writeQueue({ queue, editRanges }) {
+      await storedEditRanges.writeItems(editRanges);
+      await storedQueue.writeItems(queue);
+    },
     async removeCache() {
       await storage.removeItem(serverListFlagKey);
       await storedCache.removeItems();
     },
-    removeQueue: storedQueue.removeItems,
+    async removeQueue() {
+      await storedQueue.removeItems();
+      await storedEditRanges.removeItems();
+    },
   };
 }

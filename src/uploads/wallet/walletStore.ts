@@ -24,7 +24,7 @@ export async function openWalletStore(storage: WalletStorage): Promise<WalletSto
   const changeEmitter = createEmitter();
   let state = await storage.readState();
   let storedCacheState = { cache: state.cache, hasServerList: state.hasServerList };
-  let storedQueue = state.queue;
+  let storedQueueState = { queue: state.queue, editRanges: state.editRanges };
   let isClosed = false;
 
   async function persistCache({ cache, hasServerList }: WalletState): Promise<void> {
@@ -38,12 +38,17 @@ export async function openWalletStore(storage: WalletStorage): Promise<WalletSto
     }
   }
 
+  async function persistQueue({ queue, editRanges }: WalletState): Promise<void> {
+    const queueState = { queue, editRanges };
+    if (isEqual(queueState, storedQueueState)) return;
+    await storage.writeQueue(queueState);
+    storedQueueState = queueState;
+  }
+
   /** The cache is first: after a crash between the writes, a sent operation is only repeated. */
   async function persistState(nextState: WalletState): Promise<void> {
     await persistCache(nextState);
-    if (isEqual(nextState.queue, storedQueue)) return;
-    await storage.writeQueue(nextState.queue);
-    storedQueue = nextState.queue;
+    await persistQueue(nextState);
   }
 
   function setState(nextState: WalletState): void {
