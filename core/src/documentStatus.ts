@@ -1,4 +1,5 @@
 import { countDaysBetween, type IsoDate } from './dates';
+import { DOCUMENT_TYPES } from './documentTypes';
 import type { DocumentRecord } from './schemas/documents';
 
 export const EXPIRY_WINDOW_DAYS = 60;
@@ -35,6 +36,13 @@ export function getDocumentBadge(
   const expiryStatus = getExpiryStatus(document.expiryDate, today);
   if (expiryStatus !== 'valid') return expiryStatus;
   return hasActiveLink && document.reviewStatus === 'unreviewed' ? 'pending_review' : 'valid';
+}
+
+/** Returns the current documents in the order of `DOCUMENT_TYPES`. */
+export function listCurrentDocuments<T extends DocumentSummary>(documents: readonly T[]): T[] {
+  return DOCUMENT_TYPES.flatMap((type) =>
+    documents.filter((document) => document.isCurrent && document.type === type),
+  );
 }
 
 /** Returns the current documents that expire within the window, soonest first. */
