@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import styled from 'styled-components/native';
+import { useServices } from '../../hooks/useServices';
+import { CARD_ASPECT_RATIO } from '../../uploads/intake/imageGeometry';
+import type { Page } from '../../uploads/walletTypes';
+import { CenteredFill } from '../Flex';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+interface PageImageProps {
+  page: (Page & { isStored?: boolean }) | undefined;
+  resizeMode?: 'cover' | 'contain';
+  /** Keeps every pixel for zooming. Otherwise Android decodes the image at the size shown. */
+  isZoomable?: boolean;
+}
+
+/** Fills its parent with a page that is stored on the phone. */
+export function PageImage({
+  page,
+  resizeMode = 'cover',
+  isZoomable = false,
+}: PageImageProps): ReactElement {
+  const { fileStorage } = useServices();
+  if (page === undefined || page.isStored === false) {
+    return (
+      <CenteredFill>
+        <Icon name="cloud-download-outline" color="muted" />
+      </CenteredFill>
+    );
+  }
+  if (page.mime === 'application/pdf') {
+    return (
+      <CenteredFill>
+        {resizeMode === 'contain' && (
+          <Icon name="document-text-outline" size={56} color="primary" />
+        )}
+        <Text variant="badge" color="primary">
+          PDF
+        </Text>
+      </CenteredFill>
+    );
+  }
+  return (
+    <Image
+      source={{ uri: fileStorage.getUri(page.fileName) }}
+      resizeMode={resizeMode}
+      resizeMethod={isZoomable ? 'none' : 'resize'}
+      accessibilityIgnoresInvertColors
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export const PageFrame = styled.View<{ $width: number }>`
+  overflow: hidden;
+  width: ${({ $width }) => $width}px;
+  height: ${({ $width }) => Math.round($width / CARD_ASPECT_RATIO)}px;
+  border-radius: ${({ $width }) => Math.round(4 + $width / 26)}px;
+  background-color: ${({ theme }) => theme.colors.accentTint};
+`;

@@ -1,0 +1,71 @@
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+import { createRequiredContext } from '../../hooks/createRequiredContext';
+import { AbsoluteFill, FlexColumn } from '../Flex';
+
+interface Overlays {
+  /** Resolves to the value passed to `close`, or to null on the hardware back button. */
+  showOverlay<T>(render: (close: (value: T | null) => void) => ReactNode): Promise<T | null>;
+}
+
+interface OverlayEntry {
+  id: number;
+  content: ReactNode;
+  dismiss(): void;
+}
+
+const [OverlaysProvider, useOverlays] = createRequiredContext<Overlays>('Overlays');
+export { useOverlays };
+
+/**
+ * Draws dialogs and sheets above its children. They are plain views and not `Modal`s, because iOS
+ * cannot present a picker while a modal is being dismissed.
+ */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const [entries, setEntries] = useState<OverlayEntry[]>([]);
+  const nextIdRef = useRef(0);
+  const topEntry = entries.at(-1);
+
+  const overlays = useMemo<Overlays>(
+    () => ({
+      showOverlay: <T,>(render: (close: (value: T | null) => void) => ReactNode) =>
+        new Promise<T | null>((resolve) => {
+          const id = nextIdRef.current++;
+          function close(value: T | null): void {
+            setEntries((current) => current.filter((entry) => entry.id !== id));
+            resolve(value);
+          }
+          const newEntry = { id, content: render(close), dismiss: () => close(null) };
+          Keyboard.dismiss();
+          setEntries((current) => [...current, newEntry]);
+        }),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (topEntry === undefined) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      topEntry.dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [topEntry]);
+
+  return (
+    <OverlaysProvider value={overlays}>
+      <FlexColumn collapsable={false} aria-hidden={topEntry !== undefined}>
+        {children}
+      </FlexColumn>
+      {entries.map((entry) => (
+        <AbsoluteFill
+          key={entry.id}
+          aria-hidden={entry !== topEntry}
+          onAccessibilityEscape={entry.dismiss}
+        >
+          {entry.content}
+        </AbsoluteFill>
+      ))}
+    </OverlaysProvider>
+  );
+}
