@@ -17,6 +17,10 @@ export interface DocumentStore {
   deleteDocument(documentId: string, scope: DeleteScope): void;
 }
 
+function assertIsCurrent({ id, isCurrent }: DocumentRecord): void {
+  if (!isCurrent) throw new ApiError('already_renewed', `Document ${id} is archived`);
+}
+
 export function createDocumentStore(fileStore: FileStore, clock: Clock): DocumentStore {
   const documentById = new Map<string, DocumentRecord>();
 
@@ -37,9 +41,7 @@ export function createDocumentStore(fileStore: FileStore, clock: Clock): Documen
     addDocument({ id, fileIds, replacesId, ...fields }) {
       if (documentById.has(id)) return getDocument(id);
       const replaced = replacesId ? getDocument(replacesId) : undefined;
-      if (replaced?.isCurrent === false) {
-        throw new ApiError('already_renewed', `Document ${replacesId} is not the current version`);
-      }
+      if (replaced !== undefined) assertIsCurrent(replaced);
       const now = clock.now().toISOString();
       const document: DocumentRecord = {
         ...fields,
@@ -73,6 +75,7 @@ export function createDocumentStore(fileStore: FileStore, clock: Clock): Documen
           `revision is ${revision}, expected ${stored.revision}`,
         );
       }
+      assertIsCurrent(stored);
       const now = clock.now().toISOString();
       const document: DocumentRecord = {
         ...stored,

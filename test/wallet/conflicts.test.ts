@@ -114,6 +114,33 @@ describe('an edit of a document that another phone deleted', () => {
   });
 });
 
+describe('an edit of a document that another phone renewed', () => {
+  beforeEach(async () => {
+    await otherPhone.renewDocument(documentId, { number: 'THEIRS' });
+    await phone.editDocument(documentId, { number: 'MINE' });
+  });
+
+  it('fails as already_renewed', () => {
+    expectFailure(documentId, 'already_renewed');
+  });
+
+  it('keep mine adds the edited content as the current version', async () => {
+    await keepMine(documentId);
+
+    expect(phone.listServerDocuments()).toMatchObject([
+      { number: 'ORIGINAL', pageLabels: ['front', 'back'] },
+      { number: 'THEIRS' },
+      { number: 'MINE', pageLabels: ['front', 'back'], isCurrent: true },
+    ]);
+  });
+
+  it('keep theirs drops the edit', async () => {
+    await keepTheirs(documentId);
+
+    expect(phone.listDocuments()).toMatchObject([{ number: 'ORIGINAL' }, { number: 'THEIRS' }]);
+  });
+});
+
 describe('an edit of a renewal that another phone deleted', () => {
   it('keep mine returns it to its chain', async () => {
     const renewalId = await phone.renewDocument(documentId);

@@ -1,3 +1,4 @@
+import type { DocumentFields } from '@vigenta/core';
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, vi } from 'vitest';
 import type { Fault, MemoryRequest } from '../../dev/memory/faults';
@@ -16,6 +17,15 @@ import { openWallet, type OpenWallet } from '../../src/uploads/wallet/openWallet
 import type { DocumentContent, Page } from '../../src/uploads/walletTypes';
 
 const JPEG_HEADER = [0xff, 0xd8, 0xff];
+
+export const DOCUMENT_FIELDS: DocumentFields = {
+  type: 'licence',
+  number: 'ORIGINAL',
+  issueDate: null,
+  expiryDate: '2030-01-01',
+  categories: [],
+  notes: null,
+};
 
 /** Each test page is a JPEG header followed by a label that identifies its bytes. */
 export function readPageLabel(bytes: Uint8Array | undefined) {
@@ -104,12 +114,7 @@ export class TestPhone {
 
   createContent(overrides: Partial<DocumentContent> = {}): DocumentContent {
     return {
-      type: 'licence',
-      number: 'ORIGINAL',
-      issueDate: null,
-      expiryDate: '2030-01-01',
-      categories: [],
-      notes: null,
+      ...DOCUMENT_FIELDS,
       ...overrides,
       pages: overrides.pages ?? [this.createPage('front'), this.createPage('back')],
     };

@@ -9,6 +9,7 @@ import {
   findCachedDocument,
   findEditRange,
   isSave,
+  listDocumentIds,
   listSaves,
   updateSave,
   type BaseSaveOperation,
@@ -28,12 +29,6 @@ export interface SaveInput {
 
 function findDocument(state: WalletState, documentId: string): ProjectedDocument | undefined {
   return projectDocuments(state).find(({ id }) => id === documentId);
-}
-
-function listDocumentIds(operation: Operation): string[] {
-  if (operation.kind === 'delete') return operation.documentIds;
-  if (operation.kind === 'edit' || operation.replacesId === null) return [operation.documentId];
-  return [operation.replacesId, operation.documentId];
 }
 
 /** A draft can outlive its document's cache entry, through a sign-out or a remote deletion. */
@@ -159,12 +154,14 @@ export function enqueueDeletion(
 /** Rewrites a conflicting save so that it applies on top of the server's present state. */
 function rebaseSave(state: WalletState, save: SaveOperation): SaveOperation {
   const cachedDocument = findCachedDocument(state, save.documentId);
-  if (cachedDocument !== undefined) {
+  if (cachedDocument?.record.isCurrent) {
     return { ...save, kind: 'edit', baseRevision: cachedDocument.record.revision };
   }
+  // An archived version is read-only, so its edit becomes a new version with a new id.
+  const documentId = cachedDocument === undefined ? save.documentId : createUuid();
   const records = state.cache.map(({ record }) => record);
   const replacesId = findLatestVersion(records, save.chainId)?.id ?? null;
-  return { ...save, kind: 'create', replacesId };
+  return { ...save, kind: 'create', documentId, replacesId };
 }
 
 export function resubmitFailedSave(state: WalletState, documentId: string): WalletState {

@@ -1,6 +1,8 @@
 import {
   copyFileIds,
+  isChainStart,
   isSave,
+  listDocumentIds,
   listSaves,
   type Operation,
   type SaveOperation,
@@ -25,27 +27,24 @@ function replaceFailedSave(queue: Operation[], failedSave: SaveOperation): Opera
     .map((operation) => (operation === failedSave ? replacement : operation));
 }
 
-/** A save changes chain when the version that it renews is removed, or first appears in the cache. */
+/** The chain changes when a renewed version is removed, or a document first appears in the cache. */
 function assignChainIds({ cache, queue }: WalletState): Operation[] {
   const chainIdByDocumentId = new Map(cache.map(({ record }) => [record.id, record.chainId]));
 
-  function resolveChainId(save: SaveOperation): string {
-    if (save.kind === 'edit') return save.chainId;
-    if (save.replacesId === null) return save.documentId;
-    return chainIdByDocumentId.get(save.replacesId) ?? save.chainId;
-  }
-
   return queue.map((operation) => {
-    if (!isSave(operation)) return operation;
-    const chainId = chainIdByDocumentId.get(operation.documentId) ?? resolveChainId(operation);
-    chainIdByDocumentId.set(operation.documentId, chainId);
+    const [knownChainId] = listDocumentIds(operation).flatMap(
+      (id) => chainIdByDocumentId.get(id) ?? [],
+    );
+    const chainId =
+      knownChainId ?? (isChainStart(operation) ? operation.documentId : operation.chainId);
+    if (isSave(operation)) chainIdByDocumentId.set(operation.documentId, chainId);
     return { ...operation, chainId };
   });
 }
 
 /**
  * Restores the queue's invariants after a transition: a failed save is the only save of its
- * document, and each save has the `chainId` that its document has or will have on the server.
+ * document, and each operation has the `chainId` that its document has or will have on the server.
  */
 export function normalizeQueue(state: WalletState): WalletState {
   const failedSaves = state.queue.filter(isSave).filter((save) => save.failure !== null);

@@ -69,9 +69,7 @@ export function createPageDownloader({
     }),
     async ensureFile(fileName) {
       if (await pageStore.checkFile(fileName)) return true;
-      const { cache, hasServerList } = store.getState();
-      if (!hasServerList) throw new Error(`Locating ${fileName} requires the server's list`);
-      const attachedPages = cache.flatMap(({ pages }) => pages);
+      const attachedPages = store.getState().cache.flatMap(({ pages }) => pages);
       const fileId = findFileId(attachedPages, fileName);
       if (fileId !== null) await downloadFile(fileId, fileName);
       return pageStore.isStored(fileName);

@@ -10,6 +10,7 @@ import {
   toSyncFailure,
 } from './syncFailures';
 import {
+  isChainStart,
   updateSave,
   type DeleteOperation,
   type Operation,
@@ -147,6 +148,10 @@ async function sendDeletion(
  * immediate next attempt. Rejects after a transient error.
  */
 export function sendOperation(context: SendContext, operation: Operation): Promise<void> {
+  // After a sign-out, only the list tells an existing document's chain, and so the sending order.
+  if (!isChainStart(operation) && !context.store.getState().hasServerList) {
+    return context.cacheUpdater.refreshList();
+  }
   return operation.kind === 'delete'
     ? sendDeletion(context, operation)
     : sendSave(context, operation);

@@ -74,6 +74,19 @@ export function isSave(operation: Operation): operation is SaveOperation {
   return operation.kind !== 'delete';
 }
 
+export function isChainStart(
+  operation: Operation,
+): operation is CreateOperation & { replacesId: null } {
+  return operation.kind === 'create' && operation.replacesId === null;
+}
+
+/** Returns the ids of every version that `operation` refers to. */
+export function listDocumentIds(operation: Operation): string[] {
+  if (operation.kind === 'delete') return operation.documentIds;
+  if (operation.kind === 'edit' || operation.replacesId === null) return [operation.documentId];
+  return [operation.documentId, operation.replacesId];
+}
+
 export function listSaves(queue: Operation[], documentId: string): SaveOperation[] {
   return queue.filter(isSave).filter((save) => save.documentId === documentId);
 }

@@ -44,7 +44,7 @@ export class Simulation {
       case 'add':
         return this.addDocument(step.pageChoices);
       case 'openEditForm':
-        return this.setEditForm(this.selectDocument(step.selector));
+        return this.setEditForm(this.selectCurrentDocument(step.selector));
       case 'edit':
         return this.editDocument(step.selector, step.pageChoices);
       case 'renew':
@@ -100,6 +100,11 @@ export class Simulation {
     return selections.at(selector % selections.length);
   }
 
+  private selectCurrentDocument(selector: number) {
+    const currentVersions = this.model.listVersions().filter(({ isCurrent }) => isCurrent);
+    return this.selectDocument(selector, currentVersions);
+  }
+
   private fillForm(id: string, existingPages: LabelledPage[], pageChoices: PageChoices) {
     const chosenPages = pageChoices.map((choice) => {
       if (choice !== 'new' && choice < existingPages.length) return existingPages[choice];
@@ -122,7 +127,7 @@ export class Simulation {
 
   /** Submits the open form, if there is one, however long ago it was opened. */
   private async editDocument(selector: number, pageChoices: PageChoices) {
-    const selection = this.editForm ?? this.selectDocument(selector);
+    const selection = this.editForm ?? this.selectCurrentDocument(selector);
     if (selection === undefined) return;
     const { id, revision } = selection.document;
     const { content, version } = this.fillForm(id, selection.pages, pageChoices);
@@ -133,8 +138,8 @@ export class Simulation {
   }
 
   private async renewDocument(selector: number, pageChoices: PageChoices) {
-    const currentVersions = this.model.listVersions().filter(({ isCurrent }) => isCurrent);
-    const selection = this.selectDocument(selector, currentVersions);
+    this.setEditForm(undefined);
+    const selection = this.selectCurrentDocument(selector);
     if (selection === undefined) return;
     const replacesId = selection.document.id;
     const { content, version } = this.fillForm(randomUUID(), selection.pages, pageChoices);
