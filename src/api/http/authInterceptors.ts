@@ -49,6 +49,13 @@ export function addAuthInterceptors(
     return config;
   });
 
+  // A response that outlives its session could otherwise be stored as the next account's data.
+  instance.interceptors.response.use((response) => {
+    const { sessionGeneration } = response.config;
+    if (sessionGeneration !== undefined) sessionStore.assertGeneration(sessionGeneration);
+    return response;
+  });
+
   instance.interceptors.response.use(undefined, async (error: unknown) => {
     const config = isAxiosError(error) ? error.config : undefined;
     if (config?.sessionGeneration === undefined || config.isRetry) throw error;

@@ -34,7 +34,7 @@ function startPoller(
   }
 
   const pollNotices = coalesceCalls(async () => {
-    if (isStopped || !network.isConnected()) return;
+    if (isStopped) return;
     try {
       if (!isRegistered) await notificationsApi.registerDevice(registration);
       isRegistered = true;

@@ -10,11 +10,12 @@ export type Tokens = Pick<Session, 'accessToken' | 'refreshToken'>;
 
 /**
  * Holds both tokens in one keystore entry. The generation changes whenever a session starts or
- * ends. A method that receives an older one rejects with `unauthorized`, so work that began under
+ * ends. A method that receives an older one fails with `unauthorized`, so work that began under
  * one account cannot read or overwrite the tokens of the next.
  */
 export interface SessionStore {
   getGeneration(): number;
+  assertGeneration(generation: number): void;
   getTokens(generation: number): Promise<Tokens>;
   replaceTokens(generation: number, tokens: Tokens): Promise<void>;
   expireSession(generation: number): Promise<void>;
@@ -69,6 +70,7 @@ export function createSessionStore(keystore: Keystore): SessionStore {
 
   return {
     getGeneration: () => currentGeneration,
+    assertGeneration,
     getTokens: (generation) =>
       accessKeystore(async () => {
         assertGeneration(generation);
@@ -96,7 +98,8 @@ export function createSessionStore(keystore: Keystore): SessionStore {
       }),
     endSession: () =>
       accessKeystore(async () => {
-        const tokens = await readTokens();
+        // An entry that can no longer be decrypted must not prevent sign-out.
+        const tokens = await readTokens().catch(() => null);
         await deleteTokens();
         isSignedOut = true;
         return tokens;
