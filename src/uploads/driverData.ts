@@ -38,10 +38,6 @@ function enqueueDraft(
   if (target.kind === 'edit')
     return wallet.editDocument(target.documentId, content, target.baseRevision);
 
-  // A draft outlives its save when the app is killed between the two writes in `saveDraft`.
-  const savedDocument = wallet.getSnapshot().documents.find((document) => document.id === id);
-  if (savedDocument) return wallet.editDocument(id, content, savedDocument.revision);
-
   return target.kind === 'renew'
     ? wallet.renewDocument(id, content, target.documentId)
     : wallet.addDocument(id, content);

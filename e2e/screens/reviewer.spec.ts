@@ -1,0 +1,40 @@
+import { seedDatabase } from '../../dev/seed/seedDatabase';
+import { TEST_EMAILS, TEST_PASSWORD } from '../../dev/seed/testLogins';
+import { test } from '../support/fixtures';
+import { describeVariants } from './variants';
+
+describeVariants(({ t, checkScreen }) => {
+  test('reviewer screens', async ({ phone, server }) => {
+    test.slow();
+    await seedDatabase(server.context);
+    await phone.signIn({ email: TEST_EMAILS.reviewer, password: TEST_PASSWORD });
+    await phone.getByText(t('fleet.headline')).waitFor();
+    await checkScreen(phone, 'fleet-home');
+    await phone.openTab(t('tabs.Documents'));
+    await checkScreen(phone, 'review-queue');
+    await phone.openTab(t('tabs.Drivers'));
+    await checkScreen(phone, 'drivers');
+    await phone.tapControl(new RegExp(t('drivers.filters.pending')), 'radio');
+    await phone.tapControl(/Lucía Navarro/);
+    await checkScreen(phone, 'driver-review');
+    await phone.tapControl(t('review.details'));
+    await checkScreen(phone, 'driver-details');
+    await phone.tapControl(t('common.back'));
+    await phone.tapControl(t('review.enlargeSelfie'));
+    await checkScreen(phone, 'review-viewer');
+    await phone.tapControl(t('common.back'));
+    await phone.tapControl(new RegExp(`^${t('types.licence')}`));
+    await checkScreen(phone, 'document-review');
+    await phone.tapControl(t('review.reject'));
+    await phone.tapControl(t('review.reasons.blurred'), 'radio');
+    await checkScreen(phone, 'rejection-dialog');
+    await phone.tapControl(t('common.cancel'));
+    await phone.tapControl(t('common.back'));
+    await phone.tapControl(t('common.back'));
+    await phone.openTab(t('tabs.Profile'));
+    await checkScreen(phone, 'reviewer-profile');
+    await phone.tapControl(new RegExp(t('mandatory.title')));
+    await phone.tapControl(/^ADR/, 'checkbox');
+    await checkScreen(phone, 'mandatory-types');
+  });
+});

@@ -1,0 +1,181 @@
+import {
+  expect,
+  type Browser,
+  type BrowserContextOptions,
+  type FileChooser,
+  type Page,
+  type Request,
+} from '@playwright/test';
+import { SIMULATOR_STORAGE_KEY, type SimulatorState } from '../../dev/preview/simulator';
+import type { Deployment } from './deployment';
+
+type Role = Parameters<Page['getByRole']>[0];
+type Name = string | RegExp;
+
+export interface PhoneOptions extends BrowserContextOptions {
+  simulator?: Partial<SimulatorState>;
+}
+
+/** Drives the app in one browser context, as its user would. */
+export class Phone {
+  readonly consoleErrors: string[] = [];
+  readonly pendingRequests = new Set<Request>();
+  tapCount = 0;
+
+  private constructor(readonly page: Page) {
+    page.on(
+      'request',
+      (request) => request.url().includes('/api/') && this.pendingRequests.add(request),
+    );
+    page.on('requestfinished', (request) => this.pendingRequests.delete(request));
+    page.on('requestfailed', (request) => this.pendingRequests.delete(request));
+    page.on('pageerror', (error) => this.consoleErrors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      // Chromium logs every failed request, including the expected ones.
+      const isRequestFailure = message.text().startsWith('Failed to load resource');
+      if (message.type() === 'error' && !isRequestFailure) this.consoleErrors.push(message.text());
+    });
+  }
+
+  static async open(
+    browser: Browser,
+    deployment: Deployment,
+    { simulator, ...contextOptions }: PhoneOptions = {},
+  ) {
+    const simulatorState = {
+      clockOffsetMs: deployment.clock.getOffsetMs(),
+      cameraFeed: 'licence',
+      notifications: 'granted',
+      ...simulator,
+    };
+    const localStorage = [{ name: SIMULATOR_STORAGE_KEY, value: JSON.stringify(simulatorState) }];
+    const context = await browser.newContext({
+      viewport: { width: 390, height: 844 },
+      isMobile: true,
+      locale: 'en-GB',
+      timezoneId: 'Europe/Madrid',
+      reducedMotion: 'reduce',
+      storageState: {
+        cookies: [],
+        origins: [{ origin: new URL(deployment.phoneUrl).origin, localStorage }],
+      },
+      ...contextOptions,
+    });
+    context.setDefaultTimeout(20_000);
+    const phone = new Phone(await context.newPage());
+    const session = await context.newCDPSession(phone.page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 28, bottom: 14 } });
+    await phone.page.goto(deployment.phoneUrl);
+    return phone;
+  }
+
+  getByRole(role: Role, name?: Name) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  /** Ignores the screens that stay mounted behind the active one. */
+  getByText(text: Name) {
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator('#root :not([aria-hidden=true] *)'));
+  }
+
+  getField(label: string) {
+    return this.getByRole('textbox', label);
+  }
+
+  getGauge() {
+    return this.getByRole('img', /mandatory documents valid$/);
+  }
+
+  /** Includes the notifications whose banner has gone. */
+  getNotifications() {
+    return this.page.locator('.notification-tray button');
+  }
+
+  async tapControl(name: Name, role: Role = 'button') {
+    this.tapCount += 1;
+    await this.getByRole(role, name).first().click();
+  }
+
+  openTab(name: string) {
+    return this.tapControl(name, 'tab');
+  }
+
+  async fillFields(valuesByLabel: Record<string, string>) {
+    for (const [label, value] of Object.entries(valuesByLabel))
+      await this.getField(label).fill(value);
+  }
+
+  async chooseFiles(sourceLabel: string, files: Parameters<FileChooser['setFiles']>[0]) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tapControl(sourceLabel);
+    await (await chooser).setFiles(files);
+  }
+
+  async submitCredentials({ email, password }: { email: string; password: string }) {
+    await this.page.locator('[autocomplete=email]').fill(email);
+    await this.page.locator('[autocomplete=current-password]').fill(password);
+    await this.page.keyboard.press('Enter');
+  }
+
+  async signIn(credentials: { email: string; password: string }) {
+    await this.submitCredentials(credentials);
+    await this.getByRole('tablist').waitFor();
+  }
+
+  async updateSimulator(changes: Partial<SimulatorState>) {
+    await this.page.evaluate(
+      ({ key, changedState }) => {
+        localStorage.setItem(
+          key,
+          JSON.stringify({ ...JSON.parse(localStorage[key]), ...changedState }),
+        );
+        window.dispatchEvent(new StorageEvent('storage', { key }));
+      },
+      { key: SIMULATOR_STORAGE_KEY, changedState: changes },
+    );
+  }
+
+  returnToForeground() {
+    return this.updateSimulator({});
+  }
+
+  setOffline(isOffline: boolean) {
+    return this.page.context().setOffline(isOffline);
+  }
+
+  /** Unlike `setOffline`, this lets the page reload, and the phone still reports a connection. */
+  async setApiReachable(isReachable: boolean) {
+    await this.page.unrouteAll({ behavior: 'ignoreErrors' });
+    if (!isReachable) await this.page.route('**/api/**', (route) => route.abort());
+  }
+
+  /** Waits until no request is in flight and the page has stopped changing. */
+  async waitUntilStable() {
+    let previousHtml = '';
+    await expect
+      .poll(
+        async () => {
+          const html = await this.page.evaluate(() =>
+            document.fonts.ready.then(() => document.body.innerHTML),
+          );
+          const isStable = html === previousHtml && this.pendingRequests.size === 0;
+          previousHtml = html;
+          return isStable;
+        },
+        { intervals: [150], timeout: 20_000 },
+      )
+      .toBe(true);
+  }
+
+  async restartApp() {
+    await this.page.reload();
+  }
+
+  /** Returns everything that the app has persisted, apart from the files' bytes. */
+  async readStorage() {
+    const { origins } = await this.page.context().storageState({ indexedDB: true });
+    return JSON.stringify(origins);
+  }
+}
