@@ -5,7 +5,7 @@ import { renderPortrait } from './portrait';
 import type { SampleCard, SamplePerson } from './sampleData';
 import { renderRepeated, renderText } from './svg';
 
-const TITLES: Record<CardType, { text: string; size: number }> = {
+export const CARD_TITLES: Record<CardType, { text: string; size: number }> = {
   licence: { text: 'PERMISO DE CONDUCCIÓN', size: 36 },
   cap: { text: 'TARJETA DE CUALIFICACIÓN DEL CONDUCTOR', size: 23 },
   tachograph: { text: 'TARJETA DEL CONDUCTOR', size: 36 },
@@ -114,7 +114,7 @@ function renderSignature({ x, y }: CardField): string {
 }
 
 export function renderCardFront(card: SampleCard): string {
-  const title = TITLES[card.type];
+  const title = CARD_TITLES[card.type];
   const fields = listFrontFields(card);
   return [
     card.type === 'adr' ? renderCountrySign() : renderEuFlag('E'),

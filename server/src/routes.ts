@@ -6,6 +6,7 @@ import { fleetRoutes } from './modules/fleet/routes';
 import { healthRoutes } from './modules/health/routes';
 import { notificationRoutes } from './modules/notifications/routes';
 import { profileRoutes } from './modules/profiles/routes';
+import { readingRoutes } from './modules/reading/routes';
 import type { Route } from './platform/http/route';
 
 export const ROUTES: Route[] = [
@@ -17,4 +18,5 @@ export const ROUTES: Route[] = [
   ...notificationRoutes,
   ...companyRoutes,
   ...fleetRoutes,
+  ...readingRoutes,
 ];

@@ -105,7 +105,7 @@ export function mergeReadings(
   const readPages = readings.filter((page) => page !== undefined);
   // Some EU states issue no CAP card and print code 95 on the licence.
   const isLicenceAccepted =
-    type === 'cap' && readPages.some((page) => page.code95Date && page.type?.value !== 'cap');
+    type === 'cap' && readPages.some((page) => page.code95Date && page.type?.value === 'licence');
   const acceptedTypes = isLicenceAccepted ? [type, 'licence'] : [type];
   const pages = readPages.filter((page) => acceptedTypes.includes(page.type?.value ?? type));
   const otherPages = readPages.filter((page) => !pages.includes(page));

@@ -3,9 +3,12 @@ import { PDFiumLibrary } from '@hyzyla/pdfium';
 
 export type PdfInspection = { pageCount: number } | { failure: 'password_required' | 'damaged' };
 
-interface RenderRequest {
+interface PageRequest {
   filePath: string;
   pageIndex: number;
+}
+
+interface RenderRequest extends PageRequest {
   longEdgePixels: number;
 }
 
@@ -28,6 +31,16 @@ export async function inspectPdf(filePath: string): Promise<PdfInspection> {
   } catch (error) {
     // The library reports the cause only in the message.
     return { failure: /password/i.test(String(error)) ? 'password_required' : 'damaged' };
+  }
+}
+
+export async function extractText({ filePath, pageIndex }: PageRequest): Promise<string> {
+  const library = await libraryPromise;
+  const document = await library.loadDocument(await readFile(filePath));
+  try {
+    return document.getPage(pageIndex).getText();
+  } finally {
+    document.destroy();
   }
 }
 

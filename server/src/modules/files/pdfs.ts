@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import type { Context } from '../../platform/context';
 import { RequestError } from '../../platform/errors';
 import { resolveWorkerUrl, type WorkerPoolDefinition } from '../../platform/workerPools';
-import type { inspectPdf, renderBitmap } from './pdfWorker';
+import type { extractText, inspectPdf, renderBitmap } from './pdfWorker';
 
 const INSPECTION_POOL: WorkerPoolDefinition = {
   workerUrl: resolveWorkerUrl(import.meta.url, 'pdfWorker'),
@@ -22,6 +22,13 @@ export async function countPdfPages({ workerPools }: Context, filePath: string):
   throw result.failure === 'password_required'
     ? new RequestError('pdf_password_required', 'file is a PDF that needs a password to open.')
     : new RequestError('file_damaged', 'file is a truncated or damaged PDF.');
+}
+
+export function extractPdfText(
+  { workerPools }: Context,
+  request: Parameters<typeof extractText>[0],
+): Promise<string> {
+  return workerPools.run<typeof extractText>(RENDERING_POOL, 'extractText', request);
 }
 
 /** Returns the page as a JPEG. */
