@@ -11,7 +11,19 @@ import {
   requireHttps,
 } from './platform/http/middleware';
 import { createRouter } from './platform/http/router';
+import type { Settings } from './platform/settings';
 import { ROUTES } from './routes';
+
+function setTrustedProxy(app: Express, trustProxy: Settings['trustProxy']): void {
+  try {
+    app.set('trust proxy', trustProxy);
+  } catch (cause) {
+    throw new Error(
+      `TRUST_PROXY must be a hop count, loopback, or addresses, and it is ${trustProxy}.`,
+      { cause },
+    );
+  }
+}
 
 export function createApp(context: Context): Express {
   const { logger, settings } = context;
@@ -20,7 +32,7 @@ export function createApp(context: Context): Express {
   app.disable('etag');
   app.use(createRequestLogger(logger), helmet(), disableCaching);
   if (settings.trustProxy !== undefined) {
-    app.set('trust proxy', settings.trustProxy);
+    setTrustedProxy(app, settings.trustProxy);
     app.use(requireHttps);
   }
   app.use(createRouter(context, ROUTES, { authenticateCaller, getUserToday }));

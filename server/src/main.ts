@@ -12,6 +12,8 @@ try {
   dotenv.config({ quiet: true });
   const settings = loadSettings(process.env);
   const logger = createLogger(settings.logLevel);
+  // graphile-worker does not await the write that ends a job, which rejects while PostgreSQL is down.
+  process.on('unhandledRejection', (error) => logger.error({ error }, 'unhandled rejection'));
   const context = await openContext(settings, systemClock, logger);
   const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   const server = await startServer(context, JOBS);

@@ -1,4 +1,10 @@
-import { Logger as WorkerLogger, parseCronItems, run, type Task } from 'graphile-worker';
+import {
+  Logger as WorkerLogger,
+  parseCronItems,
+  run,
+  type Task,
+  type WorkerEvents,
+} from 'graphile-worker';
 import type { EntityManager } from 'typeorm';
 import type { Context } from './context';
 
@@ -27,13 +33,17 @@ export async function enqueueJob(manager: EntityManager, job: Job): Promise<void
   ]);
 }
 
-/** A worker exits when PostgreSQL is down as its job ends, which by default stops the runner. */
-const replaceExitedWorkerPlugin: GraphileConfig.Plugin = {
-  name: 'ReplaceExitedWorkerPlugin',
-  worker: {
-    middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() },
-  },
-};
+/**
+ * graphile-worker caches the outcome of its first poll's task lookup, even a failure, after which it
+ * never runs a job. Such a failure must therefore fail the start.
+ */
+function waitForFirstPoll(events: WorkerEvents): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    events.once('job:start', resolve);
+    events.once('worker:getJob:empty', resolve);
+    events.once('worker:getJob:error', ({ error }) => reject(error));
+  });
+}
 
 function createTask(context: Context, job: Job): Task {
   return async () => {
@@ -61,8 +71,8 @@ export async function startJobRunner(context: Context, jobs: Job[]): Promise<Job
     logger: new WorkerLogger(() => (level, message) => {
       if (level === 'error') context.logger.warn({ source: 'graphile-worker' }, message);
     }),
-    preset: { plugins: [replaceExitedWorkerPlugin] },
   });
+  await waitForFirstPoll(runner.events);
   for (const { task } of cronItems) await runner.addJob(task, {}, { maxAttempts: MAX_ATTEMPTS });
   return { stop: () => runner.stop() };
 }
