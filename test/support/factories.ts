@@ -39,7 +39,8 @@ export function createEmail(prefix = 'driver') {
   return `${prefix}-${randomBytes(4).toString('hex')}@example.com`;
 }
 
-async function signInUser(server: Server, user: User) {
+/** Starts a new session, as on another phone. */
+export async function signInUser(server: Server, user: User) {
   const { context } = server;
   const { manager } = context.database;
   passwordHash ??= hashPassword(PASSWORD);

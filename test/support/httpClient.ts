@@ -12,6 +12,8 @@ export async function sendRequest(
   const response = await fetch(baseUrl + path, {
     method,
     headers: {
+      // The built server refuses plain HTTP unless a trusted proxy vouches for TLS.
+      'X-Forwarded-Proto': 'https',
       ...(isJsonRequest && { 'Content-Type': 'application/json' }),
       ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
     },
