@@ -98,6 +98,10 @@ export class Phone {
     await this.getByRole(role, name).first().click();
   }
 
+  dismissToast(title: string) {
+    return this.getByRole('alert').getByRole('button', { name: title }).click();
+  }
+
   openTab(name: string) {
     return this.tapControl(name, 'tab');
   }
@@ -167,6 +171,17 @@ export class Phone {
         { intervals: [150], timeout: 20_000 },
       )
       .toBe(true);
+  }
+
+  async limitUploadRate(bitsPerSecond: number) {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Network.enable');
+    await session.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 150,
+      downloadThroughput: -1,
+      uploadThroughput: bitsPerSecond / 8,
+    });
   }
 
   async restartApp() {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { BrandGradient } from '../brand/BrandGradient';
 import { Column } from '../Flex';
-import type { IconName } from '../Icon';
-import { IconTile } from '../IconTile';
+import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
 interface ScreenIntroProps {
@@ -14,7 +14,10 @@ interface ScreenIntroProps {
 export function ScreenIntro({ icon, title, message }: ScreenIntroProps): ReactElement {
   return (
     <Container>
-      <IconTile icon={icon} size={64} />
+      <Emblem>
+        <BrandGradient />
+        <Icon name={icon} size={30} color="onDark" />
+      </Emblem>
       <Column $gap={4} style={{ alignSelf: 'stretch' }}>
         <Text role="heading" variant="title" align="center">
           {title}
@@ -26,6 +29,15 @@ export function ScreenIntro({ icon, title, message }: ScreenIntroProps): ReactEl
     </Container>
   );
 }
+
+const Emblem = styled.View`
+  overflow: hidden;
+  align-items: center;
+  justify-content: center;
+  width: 64px;
+  height: 64px;
+  border-radius: 20px;
+`;
 
 const Container = styled.View`
   align-items: center;

@@ -31,12 +31,14 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const { isLargeText } = useLayout();
+  const { isNarrow, isLargeText } = useLayout();
+  // A document number must not break, so it pushes the status down instead of wrapping beside it.
+  const canWrapBesideStatus = !isNarrow && title.includes(' ');
   const content = (
     <>
       {!isLargeText && leading}
       <Body $gap={4}>
-        <Labels>
+        <Labels style={{ flexBasis: canWrapBesideStatus ? '50%' : 'auto' }}>
           <Text variant="row" color={titleColor}>
             {title}
           </Text>

@@ -5,7 +5,7 @@ import { Text } from '../Text';
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
-    <Column $gap={8}>
+    <Column $gap={12}>
       <Title role="heading" variant="section" color="muted">
         {title}
       </Title>
@@ -15,5 +15,5 @@ export function Section({ title, children }: { title: string; children: ReactNod
 }
 
 const Title = styled(Text)`
-  padding: 8px 4px 0;
+  margin: 8px 4px -4px;
 `;

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { createRequiredContext } from '../../hooks/createRequiredContext';
 import { AbsoluteFill, FlexColumn } from '../Flex';
 
@@ -44,7 +44,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   );
 
   useEffect(() => {
-    if (topEntry === undefined) return undefined;
+    if (topEntry === undefined || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       topEntry.dismiss();
       return true;

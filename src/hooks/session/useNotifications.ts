@@ -1,6 +1,7 @@
 import { DEFAULT_NOTIFICATION_PREFS } from '@vigenta/core';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { NotificationPress } from '../../device/notifications';
 import { createNotificationScheduler } from '../../reminders/notificationScheduler';
 import { useDriverData } from '../useDriverData';
 import { useServices } from '../useServices';
@@ -54,10 +55,13 @@ export function useNotifications(): void {
     permissions.notifications,
   ]);
 
-  useEffect(
-    () => localNotifications.onPress(openNotification),
-    [localNotifications, openNotification],
-  );
+  // The press that launched the app arrives during mount, before the navigator accepts actions.
+  const [lastPress, setLastPress] = useState<NotificationPress | null>(null);
+  useEffect(() => localNotifications.onPress(setLastPress), [localNotifications]);
+  const handlePress = useEffectEvent(openNotification);
+  useEffect(() => {
+    if (lastPress !== null) handlePress(lastPress);
+  }, [lastPress]);
 
   useServerNotices(scheduler);
 }

@@ -27,7 +27,8 @@ export function DocumentGuide({
 export function SelfieGuide({ frame, hasFace }: { frame: Size; hasFace: boolean }): ReactElement {
   const faceHeight = frame.height * 0.56;
   const faceWidth = faceHeight * FACE_ASPECT_RATIO;
-  const cardHeight = frame.height * 0.22;
+  const cardHeight = frame.height * 0.27;
+  const cardWidth = cardHeight * CARD_ASPECT_RATIO;
   const face = {
     x: (frame.width - faceWidth) / 2,
     y: frame.height * 0.08,
@@ -35,9 +36,9 @@ export function SelfieGuide({ frame, hasFace }: { frame: Size; hasFace: boolean 
     height: faceHeight,
   };
   const card = {
-    x: frame.width * 0.45,
-    y: frame.height * 0.69,
-    width: cardHeight * CARD_ASPECT_RATIO,
+    x: (frame.width - cardWidth) / 2,
+    y: frame.height * 0.68,
+    width: cardWidth,
     height: cardHeight,
   };
   return (

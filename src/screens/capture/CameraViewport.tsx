@@ -1,6 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 import styled from 'styled-components/native';
 import { PageImage } from '../../components/documents/PageImage';
 import { AbsoluteFill } from '../../components/Flex';
@@ -13,6 +13,7 @@ import type { CameraSession } from './useCamera';
 
 const DEFAULT_ASPECT_RATIO = 3 / 4;
 const FOCUS_RING_RADIUS = 36;
+const FOCUS_RING_DURATION_MS = 900;
 
 interface CameraViewportProps extends Pick<
   CameraViewProps,
@@ -35,6 +36,11 @@ export function CameraViewport({
   const frame =
     size && fitAspectRatio(camera.capabilities?.aspectRatio ?? DEFAULT_ASPECT_RATIO, size);
 
+  useEffect(() => {
+    const timer = setTimeout(() => setFocusPoint(null), FOCUS_RING_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [focusPoint]);
+
   function handleFocusPress({ nativeEvent }: GestureResponderEvent): void {
     const point = { x: nativeEvent.locationX, y: nativeEvent.locationY };
     setFocusPoint(point);
@@ -48,12 +54,12 @@ export function CameraViewport({
           <CameraView {...camera.viewProps} {...viewOptions} />
           <AbsoluteFill>{renderGuide(frame)}</AbsoluteFill>
           {focusPoint && <FocusRing style={{ left: focusPoint.x, top: focusPoint.y }} />}
-          <Pressable
-            role="button"
-            aria-label={t('camera.focus')}
-            style={StyleSheet.absoluteFill}
-            onPressIn={handleFocusPress}
-            onPressOut={() => setFocusPoint(null)}
+          <AbsoluteFill
+            accessible
+            role="img"
+            aria-label={t('camera.preview')}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={handleFocusPress}
           />
         </Frame>
       )}
