@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
+import { DARK_COLORS } from '../../theme/colors';
 import type { PdfFailure, PdfViewProps } from '../views';
 
 const FIT_WIDTH = 0;
@@ -31,5 +32,6 @@ export function PdfView({ uri, onLoad, onFailure }: PdfViewProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  pdf: { flex: 1, alignSelf: 'stretch', backgroundColor: 'transparent' },
+  // On Android, gesture-handler passes touches through a view without a background, to the gallery.
+  pdf: { flex: 1, alignSelf: 'stretch', backgroundColor: DARK_COLORS.background },
 });

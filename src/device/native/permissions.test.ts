@@ -43,6 +43,16 @@ describe('permissions on Android', () => {
     expect(await permissions.getStatus('notifications')).toBe('denied');
   });
 
+  it('does not request a permission that is already granted', async () => {
+    notifee.getNotificationSettings.mockResolvedValue({
+      authorizationStatus: AuthorizationStatus.AUTHORIZED,
+    });
+
+    await permissions.requestPermission('notifications');
+
+    expect(notifee.requestPermission).not.toHaveBeenCalled();
+  });
+
   it('reports the camera as denied after one refusal', async () => {
     VisionCamera.requestCameraPermission.mockResolvedValue(false);
     await permissions.requestPermission('camera');

@@ -41,7 +41,10 @@ export const permissions: Permissions = {
   },
 
   async requestPermission(name) {
-    const answer = (await SYSTEM_PERMISSIONS[name].showPrompt()) ? 'granted' : 'denied';
+    const { getStatus, showPrompt } = SYSTEM_PERMISSIONS[name];
+    // On Android, a request pauses the activity even when no prompt appears, which restarts the camera.
+    if ((await getStatus()) === 'granted') return 'granted';
+    const answer = (await showPrompt()) ? 'granted' : 'denied';
     await keyValueStorage.setItem(getLastAnswerKey(name), answer).catch(() => {
       // A full disk must not block the camera. An unrecorded answer only hides a settings banner.
     });
