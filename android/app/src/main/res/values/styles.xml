@@ -10,7 +10,7 @@
 
     <style name="LaunchTheme" parent="Theme.SplashScreen">
         <item name="windowSplashScreenBackground">@color/brand</item>
-        <item name="windowSplashScreenAnimatedIcon">@drawable/ic_launcher_foreground</item>
+        <item name="windowSplashScreenAnimatedIcon">@drawable/launch_mark</item>
         <item name="postSplashScreenTheme">@style/AppTheme</item>
     </style>
 </resources>
