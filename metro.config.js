@@ -1,3 +1,9 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    // Without `module`, subpaths such as `@hookform/resolvers/zod` resolve to CommonJS, which adds a
+    // second copy of react-hook-form to the bundle.
+    resolverMainFields: ['react-native', 'browser', 'module', 'main'],
+  },
+});

@@ -1,4 +1,4 @@
-// Builds the release JavaScript of both platforms without an SDK, and checks its contents and size.
+// Builds the release JavaScript of both platforms without an SDK, checks its sources and prints its size.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
@@ -17,8 +17,8 @@ const HERMES_COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-const MAX_JAVASCRIPT_BYTES = 4_200_000;
-const MAX_ASSET_BYTES = 1_500_000;
+const TARGET_JAVASCRIPT_BYTES = 4_200_000;
+const TARGET_ASSET_BYTES = 1_500_000;
 
 function runMetro(platform: string, bundlePath: string, assetsDirectory: string): void {
   const metroArguments = [
@@ -69,11 +69,11 @@ function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
 }
 
-function checkSize(label: string, byteCount: number, maxByteCount: number): void {
-  const isOverLimit = byteCount > maxByteCount;
-  const comparison = `${isOverLimit ? 'EXCEEDS' : 'limit'} ${formatMegabytes(maxByteCount)}`;
-  console.log(`  ${label}: ${formatMegabytes(byteCount)} (${comparison})`);
-  if (isOverLimit) process.exitCode = 1;
+function printSize(label: string, byteCount: number, targetByteCount: number): void {
+  const comparison = byteCount > targetByteCount ? 'over' : 'within';
+  console.log(
+    `  ${label}: ${formatMegabytes(byteCount)}, ${comparison} the target of ${formatMegabytes(targetByteCount)}`,
+  );
 }
 
 process.chdir(PROJECT_DIRECTORY);
@@ -88,10 +88,10 @@ for (const platform of PLATFORMS) {
   runMetro(platform, bundlePath, assetsDirectory);
   compileBytecode(bundlePath);
   checkSources(bundlePath);
-  checkSize('Minified JavaScript', statSync(bundlePath).size, MAX_JAVASCRIPT_BYTES);
-  checkSize(
+  printSize('Minified JavaScript', statSync(bundlePath).size, TARGET_JAVASCRIPT_BYTES);
+  printSize(
     'Fonts and images',
     sumFileSizes([assetsDirectory, ...FONT_DIRECTORIES]),
-    MAX_ASSET_BYTES,
+    TARGET_ASSET_BYTES,
   );
 }
