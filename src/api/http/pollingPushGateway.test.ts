@@ -106,6 +106,17 @@ describe('collects notices', () => {
     await expectOneDelivery();
   });
 
+  it('after a registration that follows a slow unregistration', async () => {
+    const { unregisterDevice } = phone.notifications;
+    vi.spyOn(phone.notifications, 'unregisterDevice').mockImplementationOnce(async () => {
+      await createNotice();
+      await unregisterDevice();
+    });
+    await Promise.all([gateway.unregister(), registerPhone()]);
+
+    await expectOneDelivery();
+  });
+
   it('for a handler that subscribes after registration', async () => {
     removeHandler();
     await createNotice();

@@ -1,4 +1,4 @@
-import type { DeviceRegistration, Notice } from '@vigenta/core';
+import type { Notice } from '@vigenta/core';
 import type { PushGateway } from '../../device/notifications';
 import type { AppLifecycle, Clock, Network } from '../../device/system';
 import type { NotificationsApi } from '../backend';
@@ -21,7 +21,7 @@ interface Poller {
 
 function startPoller(
   { notificationsApi, lifecycle, network, clock }: PollingOptions,
-  registration: DeviceRegistration,
+  registerDevice: () => Promise<void>,
   handlers: ReadonlySet<NoticeHandler>,
 ): Poller {
   let isRegistered = false;
@@ -36,7 +36,7 @@ function startPoller(
   const pollNotices = coalesceCalls(async () => {
     if (isStopped) return;
     try {
-      if (!isRegistered) await notificationsApi.registerDevice(registration);
+      if (!isRegistered) await registerDevice();
       isRegistered = true;
       if (isStopped) return;
       for (const notice of await notificationsApi.listNotices()) {
@@ -68,23 +68,29 @@ function startPoller(
 
 /** Collects notices from the app's own server while the app is open. No push vendor is involved. */
 export function createPollingPushGateway(options: PollingOptions): PushGateway {
+  const { notificationsApi } = options;
   const handlers = new Set<NoticeHandler>();
   let poller: Poller | null = null;
+  let pendingUnregistration = Promise.resolve();
 
   return {
     async register(pushToken, platform) {
+      const registerDevice = async (): Promise<void> => {
+        // An unregistration that reached the server second would undo this registration.
+        await pendingUnregistration;
+        await notificationsApi.registerDevice({ pushToken, platform });
+      };
       poller?.stopPolling();
-      poller = startPoller(options, { pushToken, platform }, handlers);
+      poller = startPoller(options, registerDevice, handlers);
       await poller.pollNotices();
     },
     async unregister() {
       poller?.stopPolling();
       poller = null;
-      try {
-        await options.notificationsApi.unregisterDevice();
-      } catch {
+      pendingUnregistration = notificationsApi.unregisterDevice().catch(() => {
         // Sign-out must succeed offline. A phone that has stopped polling receives nothing.
-      }
+      });
+      await pendingUnregistration;
     },
     onMessage(handler) {
       handlers.add(handler);
