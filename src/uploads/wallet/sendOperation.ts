@@ -85,11 +85,16 @@ function replacePage(save: SaveOperation, pageIndex: number, newPage: QueuedPage
   };
 }
 
+/** Marks pages for a new upload. The server deletes removed pages, and orphans after 24 hours. */
 function clearFileIds(save: SaveOperation, fileIds: (string | null)[]): SaveOperation {
   const pages = save.pages.map((page) =>
     fileIds.includes(page.fileId) ? { ...page, fileId: null } : page,
   );
   return { ...save, pages };
+}
+
+function hasAnyFileId({ pages }: SaveOperation, fileIds: (string | null)[]): boolean {
+  return pages.some((page) => fileIds.includes(page.fileId));
 }
 
 async function sendSave(context: SendContext, queuedSave: SaveOperation): Promise<void> {
@@ -111,18 +116,11 @@ async function sendSave(context: SendContext, queuedSave: SaveOperation): Promis
     const record = await sendRecord(context, save);
     await context.cacheUpdater.confirmWrite({ kind: 'save', save, record });
   } catch (error) {
-    if (hasErrorCode(error, 'files_missing')) {
-      // The server deletes an unattached upload after 24 hours, and a page that an edit removes.
-      const missingIds = error.details.missingFileIds ?? [];
-      await storePages(context, clearFileIds(save, missingIds));
-      // If only this attempt's own uploads are missing, an immediate retry could loop.
-      const hasStaleId = missingIds.some((id) =>
-        queuedSave.pages.some((page) => page.fileId === id),
-      );
-      if (!hasStaleId) throw error;
-    } else {
-      await handleSaveError(context, save, error, null);
-    }
+    if (!hasErrorCode(error, 'files_missing')) return handleSaveError(context, save, error, null);
+    const { missingFileIds = [] } = error.details;
+    await storePages(context, clearFileIds(save, missingFileIds));
+    // If only this attempt's own uploads are missing, an immediate retry could loop.
+    if (!hasAnyFileId(queuedSave, missingFileIds)) throw error;
   }
 }
 
@@ -148,7 +146,7 @@ async function sendDeletion(
  * immediate next attempt. Rejects after a transient error.
  */
 export function sendOperation(context: SendContext, operation: Operation): Promise<void> {
-  // After a sign-out, only the list tells an existing document's chain, and so the sending order.
+  // Sign-out clears the cache, and the sending order depends on the chain ids in the list.
   if (!isChainStart(operation) && !context.store.getState().hasServerList) {
     return context.cacheUpdater.refreshList();
   }
