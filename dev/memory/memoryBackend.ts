@@ -28,7 +28,7 @@ interface MemoryBackendOptions {
 }
 
 /** One phone's connection to a `MemoryServer`. */
-export interface MemoryBackend extends Pick<Backend, 'accounts' | 'records'> {
+interface MemoryBackend extends Pick<Backend, 'accounts' | 'records'> {
   /** Every request made while connected, oldest first. */
   requests: MemoryRequest[];
   /** Applies `fault` to the requests that match `filter`. The latest matching fault wins. */

@@ -1,7 +1,7 @@
 import type { DeviceRegistration, Notice } from '@vigenta/core';
 import type { PushGateway } from '../../src/device/notifications';
 
-export interface RecordingPushGateway extends PushGateway {
+interface RecordingPushGateway extends PushGateway {
   /** Every call of `register`, oldest first. */
   registrations: DeviceRegistration[];
   isRegistered: boolean;

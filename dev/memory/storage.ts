@@ -5,7 +5,7 @@ import {
   type KeyValueStorage,
 } from '../../src/device/storage';
 
-export interface MemoryKeyValueStorage extends KeyValueStorage {
+interface MemoryKeyValueStorage extends KeyValueStorage {
   items: Map<string, string>;
   /** While true, writes reject with `StorageFullError`. */
   isFull: boolean;
@@ -60,7 +60,7 @@ export function createMemoryFileStorage(): MemoryFileStorage {
   return storage;
 }
 
-export interface MemoryKeystore extends Keystore {
+interface MemoryKeystore extends Keystore {
   secret: string | null;
   /** While true, every method rejects. */
   isLocked: boolean;

@@ -1,7 +1,7 @@
 import { createEmitter } from '../../src/device/subscription';
 import type { AppLifecycle, Clock, Network } from '../../src/device/system';
 
-export interface MemoryNetwork extends Network {
+interface MemoryNetwork extends Network {
   setConnected(isConnected: boolean): void;
 }
 

@@ -12,7 +12,7 @@ export const PASSWORD = 'contract password';
 
 export type ContractPhone = Pick<HttpPhone, 'accounts' | 'records' | 'network' | 'fileStorage'>;
 
-export interface Implementation {
+interface Implementation {
   createPhone(): ContractPhone;
   readCode(email: string): Promise<string>;
   /** Moves the server's clock, and runs its clean-up. */

@@ -76,6 +76,19 @@ describe('signOut', () => {
   });
 });
 
+describe('reading', () => {
+  it("returns the expiry date in a PDF's text layer", async () => {
+    const pdf = await PDFDocument.create();
+    const text = 'TARJETA DEL CONDUCTOR\n3. 04.05.1980\n4a. 01.06.2025\n4b. 01.06.2030';
+    pdf.addPage().drawText(text, { x: 50, y: 700, size: 14 });
+    const file = storeFile(phone.fileStorage, await pdf.save(), 'application/pdf');
+
+    expect(await phone.reading.readPage('tachograph', file)).toMatchObject({
+      expiryDate: { value: '2030-06-01' },
+    });
+  });
+});
+
 describe('companyLink', () => {
   it('previews a company', async () => {
     expect(await phone.companyLink.previewCompany(company.inviteCode)).toMatchObject({

@@ -13,7 +13,7 @@ interface HeadRow<T> {
 }
 
 /** Calls must not overlap, and `readItems` must precede the first `writeItems`. */
-export interface StoredList<T> {
+interface StoredList<T> {
   /** Rejects when the stored format version is not the expected one. */
   readItems(): Promise<T[]>;
   writeItems(items: T[]): Promise<void>;

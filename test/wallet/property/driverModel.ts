@@ -1,4 +1,4 @@
-export interface ModelVersion {
+interface ModelVersion {
   id: string;
   number: string;
   pageLabels: string[];
