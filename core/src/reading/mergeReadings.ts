@@ -1,10 +1,5 @@
 import type { IsoDate } from '../dates';
-import {
-  hasCategories,
-  LICENCE_CATEGORIES,
-  type CardType,
-  type LicenceCategory,
-} from '../documentTypes';
+import { hasCategories, type CardType, type LicenceCategory } from '../documentTypes';
 import type { BoxRotation, FieldReading, ImageBox, PageReading } from '../schemas/readings';
 import { findEarliestDate, findProfessionalExpiry, isProfessionalCategory } from './categories';
 
@@ -37,8 +32,10 @@ function findUnanimousValue(readings: (FieldReading<string> | undefined)[]): str
 
 function mergeCategories(type: CardType, pages: PageReading[]): LicenceCategory[] {
   if (!hasCategories(type)) return [];
-  const readCategories = pages.flatMap((page) => page.categories?.value ?? []);
-  const categories = LICENCE_CATEGORIES.filter((category) => readCategories.includes(category));
+  // Field 9 is more reliable than the back's table, where a pictogram can be read as a letter.
+  const candidatePages = pages.filter((page) => page.categories);
+  const sourcePage = candidatePages.find((page) => !page.categoryRows) ?? candidatePages[0];
+  const categories = sourcePage?.categories?.value ?? [];
   return type === 'cap' ? categories.filter(isProfessionalCategory) : categories;
 }
 

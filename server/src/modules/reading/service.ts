@@ -24,6 +24,8 @@ const MAX_PDF_PAGE_COUNT = 2;
 const PDF_LONG_EDGE_PIXELS = 2900;
 /** A shorter text without a date is a scanner app's watermark. */
 const MIN_TEXT_LAYER_LENGTH = 80;
+/** Bounds the time that parsing takes on the event loop. */
+const MAX_TEXT_LAYER_LENGTH = 3000;
 
 function recognizeImage(
   { workerPools }: Context,
@@ -43,7 +45,7 @@ async function readPdfPage(
   pageIndex: number,
 ): Promise<TextLine[]> {
   const text = await extractPdfText(context, { filePath, pageIndex });
-  const lines = splitTextLines(text);
+  const lines = splitTextLines(text.slice(0, MAX_TEXT_LAYER_LENGTH));
   if (text.length >= MIN_TEXT_LAYER_LENGTH || lines.flatMap(findDates).length > 0) return lines;
   const request = { filePath, pageIndex, longEdgePixels: PDF_LONG_EDGE_PIXELS };
   const scannedLines = await recognizeImage(context, await renderPdfPage(context, request));

@@ -1,9 +1,6 @@
 import type { BoxRotation, FieldReading, ImageBox } from '@vigenta/core';
 import { getBoundingBox, getBoxCorners } from './geometry';
 
-const MAX_LINE_COUNT = 200;
-const MAX_LINE_LENGTH = 300;
-
 /** One printed row of a page. A row from a PDF's text layer has only `text`. */
 export interface TextLine {
   /** The output of `normalizeText`. */
@@ -29,13 +26,10 @@ export function normalizeText(text: string): string {
     .toUpperCase();
 }
 
-/** The limits bound the time that parsing takes on the event loop. */
 export function splitTextLines(text: string): TextLine[] {
-  return text
-    .split(/[\r\n]+/, MAX_LINE_COUNT)
-    .map((line) => ({
-      text: normalizeText(line.slice(0, MAX_LINE_LENGTH)).replace(/\s+/g, ' ').trim(),
-    }));
+  return normalizeText(text)
+    .split(/[\r\n]+/)
+    .map((line) => ({ text: line.replace(/\s+/g, ' ').trim() }));
 }
 
 /** `pattern` needs the `g` flag. */

@@ -10,6 +10,9 @@ const DETECTION_OPTIONS = {
   textPixelThreshold: 0.25,
 };
 
+/** The resolutions of detection. `high` sets the worker's peak memory. */
+export const PIXEL_COUNTS = { low: 260_000, medium: 400_000, high: 600_000 };
+
 const MIN_LONG_ASPECT_RATIO = 2.4;
 
 /** True for a box that can hold a date. Short boxes hold labels, categories and pictograms. */

@@ -8,7 +8,7 @@ import {
   type Size,
 } from '../geometry';
 import type { TextLine } from '../textLine';
-import { detectTextBoxes, isLongBox } from './detection';
+import { detectTextBoxes, isLongBox, PIXEL_COUNTS } from './detection';
 import type { GrayImage } from './grayImage';
 import type { OcrModels } from './models';
 import { joinSymbols, recognizeRow } from './rowRecognition';
@@ -16,7 +16,6 @@ import { alignShortBoxes, groupIntoRows } from './rows';
 import { locateTextRegion } from './textRegion';
 
 const MIN_IMAGE_EDGE_PIXELS = 100;
-const FINE_PIXEL_COUNT = 400_000;
 
 const REFERENCE_BOX_COUNT = 9;
 const MIN_RELATIVE_HEIGHT = 0.55;
@@ -66,7 +65,8 @@ export async function readImageLines(models: OcrModels, image: GrayImage): Promi
   if (Math.min(image.width, image.height) < MIN_IMAGE_EDGE_PIXELS) return [];
   const region = await locateTextRegion(models, image);
   if (!region) return [];
-  const boxes = await detectTextBoxes(models, image, region, FINE_PIXEL_COUNT);
+  const pixelCount = region.isTextSmall ? PIXEL_COUNTS.high : PIXEL_COUNTS.medium;
+  const boxes = await detectTextBoxes(models, image, region, pixelCount);
 
   const lines: TextLine[] = [];
   for (const row of selectRows(boxes, region)) {

@@ -6,35 +6,51 @@ import {
   getRotatedBoxCorners,
   type RotatedBox,
 } from '../geometry';
-import { detectTextBoxes, isLongBox } from './detection';
+import { detectTextBoxes, isLongBox, PIXEL_COUNTS } from './detection';
 import type { GrayImage } from './grayImage';
 import type { OcrModels } from './models';
 import { recognizeCharacters } from './recognition';
 
 /** The detector misses vertical text, and small text at a low resolution. The cheapest is first. */
-const SURVEY_ATTEMPTS = [
-  { angle: 0, pixelCount: 260_000 },
-  { angle: Math.PI / 2, pixelCount: 260_000 },
-  { angle: 0, pixelCount: 520_000 },
-  { angle: Math.PI / 2, pixelCount: 520_000 },
+const DETECTION_ATTEMPTS = [
+  { angle: 0, pixelCount: PIXEL_COUNTS.low },
+  { angle: Math.PI / 2, pixelCount: PIXEL_COUNTS.low },
+  { angle: 0, pixelCount: PIXEL_COUNTS.high },
+  { angle: Math.PI / 2, pixelCount: PIXEL_COUNTS.high },
 ];
 
 const MAX_SKEW_RADIANS = 0.2;
 const MARGIN_IN_LINE_HEIGHTS = 3;
-/** With fewer lines, the survey probably missed part of the card. */
+/** With fewer lines, the coarse detection probably missed part of the card. */
 const MIN_RELIABLE_LINE_COUNT = 7;
 const WIDE_MARGIN_IN_LINE_HEIGHTS = 8;
+/** A card's lines are below this share of a full-page scan. */
+const SMALL_TEXT_RELATIVE_HEIGHT = 0.021;
 
 const MAX_PROBE_COUNT = 4;
 const MAX_PROBE_ASPECT_RATIO = 3.5;
 const DECISIVE_SCORE = 2.5;
 
-interface TextSurvey {
+interface TextRegion extends RotatedBox {
+  isTextSmall: boolean;
+}
+
+interface CoarseDetection {
   boxes: RotatedBox[];
   /** The long, mutually parallel subset of `boxes`. */
   lineBoxes: RotatedBox[];
   /** Positive for upright lines, negative for inverted lines, and near 0 for illegible ones. */
   uprightScore: number;
+}
+
+function detectInWholeImage(
+  models: OcrModels,
+  image: GrayImage,
+  angle: number,
+  pixelCount: number,
+): Promise<RotatedBox[]> {
+  const corners = getBoxCorners({ x: 0, y: 0, width: image.width, height: image.height });
+  return detectTextBoxes(models, image, enclosePoints(corners, angle), pixelCount);
 }
 
 function rotateHalfTurn(box: RotatedBox): RotatedBox {
@@ -53,11 +69,11 @@ async function scoreLegibility(
     .reduce((score, { confidence }) => score + confidence ** 16, 0);
 }
 
-async function surveyText(
+async function scoreDetection(
   models: OcrModels,
   image: GrayImage,
   boxes: RotatedBox[],
-): Promise<TextSurvey> {
+): Promise<CoarseDetection> {
   const longBoxes = boxes.filter(isLongBox);
   const medianAngle = getMedian(longBoxes.map((box) => box.angle));
   const lineBoxes = longBoxes
@@ -74,36 +90,40 @@ async function surveyText(
   return { boxes, lineBoxes, uprightScore };
 }
 
-async function findBestSurvey(models: OcrModels, image: GrayImage): Promise<TextSurvey> {
-  const corners = getBoxCorners({ x: 0, y: 0, ...image });
-  let best: TextSurvey = { boxes: [], lineBoxes: [], uprightScore: 0 };
-  for (const { angle, pixelCount } of SURVEY_ATTEMPTS) {
-    const boxes = await detectTextBoxes(models, image, enclosePoints(corners, angle), pixelCount);
-    const survey = await surveyText(models, image, boxes);
-    if (Math.abs(survey.uprightScore) > Math.abs(best.uprightScore)) best = survey;
+async function findBestDetection(models: OcrModels, image: GrayImage): Promise<CoarseDetection> {
+  let best: CoarseDetection = { boxes: [], lineBoxes: [], uprightScore: 0 };
+  for (const { angle, pixelCount } of DETECTION_ATTEMPTS) {
+    const boxes = await detectInWholeImage(models, image, angle, pixelCount);
+    const detection = await scoreDetection(models, image, boxes);
+    if (Math.abs(detection.uprightScore) > Math.abs(best.uprightScore)) best = detection;
     if (Math.abs(best.uprightScore) >= DECISIVE_SCORE) break;
   }
   return best;
 }
 
-/** Returns the part of `image` that holds text. Its `angle` is the reading direction. */
+/** Finds the part of `image` that holds text, and the direction in which it reads. */
 export async function locateTextRegion(
   models: OcrModels,
   image: GrayImage,
-): Promise<RotatedBox | undefined> {
-  const { boxes, lineBoxes, uprightScore } = await findBestSurvey(models, image);
+): Promise<TextRegion | undefined> {
+  const { boxes, lineBoxes, uprightScore } = await findBestDetection(models, image);
   if (lineBoxes.length === 0) return undefined;
 
+  const angle = getMedian(lineBoxes.map((box) => box.angle)) + (uprightScore < 0 ? Math.PI : 0);
   const lineHeight = getMedian(lineBoxes.map((box) => box.height));
+  const isTextSmall = lineHeight < SMALL_TEXT_RELATIVE_HEIGHT * Math.max(image.width, image.height);
+  const smallBoxes = isTextSmall
+    ? await detectInWholeImage(models, image, angle, PIXEL_COUNTS.high)
+    : [];
+
   const margin =
     lineHeight *
     (lineBoxes.length < MIN_RELIABLE_LINE_COUNT
       ? WIDE_MARGIN_IN_LINE_HEIGHTS
       : MARGIN_IN_LINE_HEIGHTS);
-  const corners = boxes
+  const corners = [...boxes, ...smallBoxes]
     .map((box) => ({ ...box, width: box.width + 2 * margin, height: box.height + 2 * margin }))
     .flatMap(getRotatedBoxCorners)
     .map(({ x, y }) => ({ x: clamp(x, 0, image.width), y: clamp(y, 0, image.height) }));
-  const region = enclosePoints(corners, getMedian(lineBoxes.map((box) => box.angle)));
-  return uprightScore < 0 ? rotateHalfTurn(region) : region;
+  return { ...enclosePoints(corners, angle), isTextSmall };
 }

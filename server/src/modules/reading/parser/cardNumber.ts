@@ -20,10 +20,14 @@ const MIN_UNCHECKED_CONFIDENCE = 0.85;
 const TACHOGRAPH_NUMBER_LENGTH = 16;
 const TACHOGRAPH_SUFFIX_LENGTH = 6;
 
-const SPANISH_ID_PATTERN = /(?<![A-Z\d])(?:\d{8}|[XYZ]-?\d{7})[- ]?[A-Z](?![A-Z\d])/g;
+const SPANISH_ID_PATTERN =
+  /(?<![A-Z\d])(?:\d\d\.?\d{3}\.?\d{3}|[XYZ]-?\d{7})[- ]?[A-Z](?![A-Z\d])/g;
 /** Recognition can drop the full stop and space after the label of field 1 or 5. */
 const JOINED_SPANISH_ID_PATTERN = /(?<=(?:^| )[15])[\dXYZ]\d{7}-?[A-Z](?![A-Z\d])/g;
-const SPANISH_CARD_PATTERN = /ESPANA|CONDUCCION|DEL ?CONDUCTOR/;
+/** A DNI that lost or gained a digit, or whose letter was read as a digit. */
+const MISREAD_SPANISH_ID_PATTERN = /^[A-Z]?\d{5,10}[A-Z]?$/;
+const DATE_FORMAT_PATTERN = /^\d\d[-/]\d\d[-/]\d+/;
+const SPANISH_CARD_PATTERN = /REINO ?DE ?ESPANA|CONDUCCION|DEL ?CONDUCTOR/;
 
 /** Matches the value after `label`. A PDF can also name the field in words, before a colon. */
 function createLabelledPattern(label: string): RegExp {
@@ -43,25 +47,29 @@ const NUMBER_PATTERNS: Record<CardType, RegExp[]> = {
   tachograph: [FIELD_5B_PATTERN, /E[\dXYZ]\d{7}[A-Z]\d{6}\b/g],
 };
 
+function isPlausibleTachographNumber(span: TextSpan): boolean {
+  const number = normalizeIdentifier(span.text);
+  if (number.length !== TACHOGRAPH_NUMBER_LENGTH) return false;
+  if (!/^E[\dXYZ]\d{7}/.test(number)) return getSpanConfidence(span) >= MIN_UNCHECKED_CONFIDENCE;
+
+  // A Spanish number is the country code, the DNI or NIE, and a suffix.
+  const suffix = { ...span, startIndex: span.endIndex - TACHOGRAPH_SUFFIX_LENGTH };
+  return (
+    isValidSpanishId(number.slice(1, -TACHOGRAPH_SUFFIX_LENGTH)) &&
+    getSpanConfidence(span) >= MIN_CHECKED_CONFIDENCE &&
+    getSpanConfidence(suffix) >= MIN_UNCHECKED_CONFIDENCE
+  );
+}
+
 function isPlausibleNumber(span: TextSpan, type: CardType, isSpanishCard: boolean): boolean {
+  if (DATE_FORMAT_PATTERN.test(span.text)) return false;
+  if (type === 'tachograph') return isPlausibleTachographNumber(span);
+
   const number = normalizeIdentifier(span.text);
   const confidence = getSpanConfidence(span);
-  if (type === 'tachograph' && number.length !== TACHOGRAPH_NUMBER_LENGTH) return false;
-
-  // A Spanish tachograph card's number is the country code, the DNI or NIE, and a suffix.
-  const spanishId = type === 'tachograph' ? number.slice(1, -TACHOGRAPH_SUFFIX_LENGTH) : number;
-  if (hasSpanishIdFormat(spanishId)) {
-    const suffixLength = type === 'tachograph' ? TACHOGRAPH_SUFFIX_LENGTH : 0;
-    const suffix = { ...span, startIndex: span.endIndex - suffixLength };
-    return (
-      isValidSpanishId(spanishId) &&
-      confidence >= MIN_CHECKED_CONFIDENCE &&
-      getSpanConfidence(suffix) >= MIN_UNCHECKED_CONFIDENCE
-    );
-  }
-  // On a Spanish card, this is a DNI that lost a digit or whose letter was read as a digit.
-  const resemblesSpanishId = type !== 'cap' && /^[A-Z]?\d{5,10}[A-Z]?$/.test(spanishId);
-  if (isSpanishCard && resemblesSpanishId && span.line.confidences) return false;
+  if (hasSpanishIdFormat(number))
+    return isValidSpanishId(number) && confidence >= MIN_CHECKED_CONFIDENCE;
+  if (isSpanishCard && type !== 'cap' && MISREAD_SPANISH_ID_PATTERN.test(number)) return false;
   return confidence >= MIN_UNCHECKED_CONFIDENCE;
 }
 

@@ -16,7 +16,7 @@ const LONGEST_CATEGORY_PATTERN = new RegExp(
 );
 /** Categories that exist in one state only, such as Germany's L and T or Spain's BTP. */
 const NATIONAL_CATEGORY_PATTERN = /^([F-Z]|BTP|LCM|LVA|TR|TB|TV)$/;
-const FIELD_9_PATTERN = /(?<=(?:^| )9[.,:]? ?(?:CATEGORI[A-Z]*:? ?)?)(?!CATEGORI)[A-D].*/g;
+const FIELD_9_PATTERN = /(?<=(?:^| )9[.,:]? ?(?:CATEGORI[A-Z]*:? )?)(?!CATEGORI)[A-D].*/g;
 
 /**
  * Splits `word` into categories, since recognition drops the spaces between them and confuses 1

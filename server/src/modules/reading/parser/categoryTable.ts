@@ -1,12 +1,15 @@
-import type { CategoryRow, IsoDate, LicenceCategory } from '@vigenta/core';
+import {
+  isProfessionalCategory,
+  type CategoryRow,
+  type IsoDate,
+  type LicenceCategory,
+} from '@vigenta/core';
 import { findSpans, getSpanConfidence, type TextLine } from '../textLine';
 import { MIN_CATEGORY_CONFIDENCE, splitCategories } from './categories';
 import { findDates, isCode95Date, toDateReading, type DateSpan } from './dates';
 import { getDateLabel } from './validityDates';
 
 const MAX_CATEGORY_LENGTH = 'C1+E'.length;
-const MIN_LISTED_CATEGORY_COUNT = 4;
-const HEADER_PATTERN = /(^| )10\.\D*11\./;
 
 interface CategoryTable {
   /** Only the filled rows. */
@@ -35,8 +38,8 @@ function findRowCategory(line: TextLine, endIndex: number): LicenceCategory | un
 function readRowCells(line: TextLine): RowCells {
   const dates = findDates(line).filter((date) => !isCode95Date(date));
   const isFrontField = dates.some(getDateLabel);
-  if (isFrontField) return { category: undefined, dates: [] };
-  return { category: findRowCategory(line, dates[0]?.startIndex ?? line.text.length), dates };
+  if (!dates[0] || isFrontField) return { category: undefined, dates: [] };
+  return { category: findRowCategory(line, dates[0].startIndex), dates };
 }
 
 /** Selects column 11. A date on its own can be column 10 unless it is in the future. */
@@ -46,19 +49,22 @@ function selectRowExpiry([first, second]: DateSpan[], today: IsoDate): DateSpan 
   return second.value && second.value > first.value ? second : undefined;
 }
 
+/** One pair of dates, or an A and a B before dates, can also be a front's blurred 4a and 4b. */
+function isCategoryTable(rows: RowCells[]): boolean {
+  const datePairCount = rows.filter(({ dates }) => dates.length >= 2).length;
+  const professionalDates = rows
+    .filter(({ category }) => category && isProfessionalCategory(category))
+    .flatMap(({ dates }) => dates);
+  return datePairCount >= 2 || professionalDates.length >= 2;
+}
+
 /** Returns undefined for a page without the table of a licence's back. */
 export function readCategoryTable(lines: TextLine[], today: IsoDate): CategoryTable | undefined {
   const rows = lines.map(readRowCells);
-  const datePairCount = rows.filter(({ dates }) => dates.length >= 2).length;
-  // A single pair of dates can also be fields 4a and 4b of a front whose labels are blurred.
-  const isTable =
-    datePairCount > 1 ||
-    rows.filter(({ category }) => category).length >= MIN_LISTED_CATEGORY_COUNT ||
-    lines.some(({ text }) => HEADER_PATTERN.test(text));
-  if (datePairCount === 0 || !isTable) return undefined;
+  if (!isCategoryTable(rows)) return undefined;
 
   const isCertainRow = ({ category, dates }: RowCells): boolean =>
-    category !== undefined || dates.length >= 2;
+    dates.length >= (category ? 1 : 2);
   const startIndex = rows.findIndex(isCertainRow);
   const endIndex = rows.findLastIndex(isCertainRow) + 1;
   return {

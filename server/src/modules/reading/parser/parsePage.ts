@@ -16,6 +16,9 @@ import { readCategoryTable } from './categoryTable';
 import { findDates, isCode95Date, toDateReading } from './dates';
 import { readValidityDates } from './validityDates';
 
+/** Birth, issue and expiry. */
+const FRONT_DATE_COUNT = 3;
+
 function readCode95Date(lines: TextLine[]): PageReading['code95Date'] {
   const readings = lines.flatMap(findDates).filter(isCode95Date).map(toDateReading);
   return readings.includes(undefined) ? undefined : findEarliestDate(readings);
@@ -30,7 +33,11 @@ function readFront(lines: TextLine[], requestedType: CardType, today: IsoDate): 
     categories: hasCategories(type) ? readCategories(lines) : undefined,
   };
   const mainFields = [fields.number, fields.issueDate, fields.expiryDate];
-  if (!detectedType) return hasNumberedDateField(lines) || mainFields.every(Boolean) ? fields : {};
+  if (!detectedType) {
+    const isCompleteFront =
+      mainFields.every(Boolean) && lines.flatMap(findDates).length === FRONT_DATE_COUNT;
+    return isCompleteFront || hasNumberedDateField(lines) ? fields : {};
+  }
   // A title without any field is probably a legend on the back that names another card.
   return mainFields.some(Boolean) ? { type: { value: detectedType }, ...fields } : {};
 }

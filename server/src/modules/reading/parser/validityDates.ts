@@ -21,13 +21,11 @@ export function getDateLabel(date: DateSpan): DateLabel | undefined {
   return LABEL_PATTERNS.find(([, pattern]) => pattern.test(precedingText))?.[0];
 }
 
-/** Returns the legible dates that can be an issue or expiry date, in reading order. */
-function selectRecentDates(dates: DateSpan[], today: IsoDate): DateSpan[] {
-  const minDate = addMonths(today, -VALIDITY_LIMIT_MONTHS);
-  const maxDate = addMonths(today, VALIDITY_LIMIT_MONTHS);
-  return dates.filter(
-    (date) =>
-      date.value && date.value > minDate && date.value < maxDate && getDateLabel(date) !== 'birth',
+/** False for a date too old or too distant for a card's validity, such as a birth date. */
+function isNearToday(date: IsoDate, today: IsoDate): boolean {
+  return (
+    date > addMonths(today, -VALIDITY_LIMIT_MONTHS) &&
+    date < addMonths(today, VALIDITY_LIMIT_MONTHS)
   );
 }
 
@@ -39,7 +37,9 @@ function inferDatesFromOrder(
   dates: DateSpan[],
   today: IsoDate,
 ): { issue?: DateSpan; expiry?: DateSpan } {
-  const [first, second, ...others] = selectRecentDates(dates, today);
+  const [first, second, ...others] = dates.filter(
+    (date) => date.value && isNearToday(date.value, today) && getDateLabel(date) !== 'birth',
+  );
   if (!first?.value || others.length > 0) return {};
   if (!second) return first.value > today && !getDateLabel(first) ? { expiry: first } : {};
   const areConsecutive = dates.indexOf(second) === dates.indexOf(first) + 1;
@@ -73,9 +73,8 @@ export function readValidityDates(
   // Either date can be the misread one.
   if (issue && expiry && expiry.value <= issue.value) return {};
 
-  const maxExpiryDate = addMonths(issue?.value ?? today, VALIDITY_LIMIT_MONTHS);
   return {
     issueDate: issue && issue.value <= today && type !== 'adr' ? issue : undefined,
-    expiryDate: expiry && expiry.value < maxExpiryDate ? expiry : undefined,
+    expiryDate: expiry && isNearToday(expiry.value, today) ? expiry : undefined,
   };
 }
