@@ -86,7 +86,7 @@ test('pages that were never opened are available without the server', async ({
   await phone.setApiReachable(false);
   await phone.restartApp();
 
-  await phone.tapControl('Licence');
+  await phone.tapControl('Driving licence');
   await phone.tapControl('Enlarge page 1');
   await phone.tapControl('Next page');
   await expect(phone.getByRole('img', 'Page 2').locator('img')).not.toHaveJSProperty(
@@ -106,7 +106,7 @@ test('an edit that conflicts with another phone asks which to keep', async ({
 }) => {
   const document = await createDocument(server, driver);
   await phone.signIn(driver);
-  await phone.tapControl('Licence');
+  await phone.tapControl('Driving licence');
   await phone.tapControl('Edit');
   await driver.request(`PUT /documents/${document.id}`, {
     ...document,

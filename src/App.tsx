@@ -14,10 +14,12 @@ import { i18n } from './i18n/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services';
 import { createAppStore } from './store/createAppStore';
+import { observeServices } from './store/observeServices';
 import { DARK_THEME, LIGHT_THEME } from './theme/theme';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [{ store, persistor }] = useState(() => createAppStore(services));
+  useLayoutEffect(() => observeServices(services, store.dispatch), [services, store]);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -69,7 +69,7 @@ describeVariants(({ t, checkScreen }) => {
     await phone.tapControl(t('discard.cancel'));
     await phone.setOffline(true);
     await phone.tapControl(t('common.save'));
-    await phone.tapControl(t('form.saved'));
+    await phone.dismissToast(t('form.saved'));
     await checkScreen(phone, 'notification-offer');
     await phone.tapControl(t('notifications.offer.confirm'));
     await checkScreen(phone, 'documents-waiting');
@@ -132,7 +132,7 @@ describeVariants(({ t, checkScreen }) => {
     await checkScreen(phone, 'selfie');
     await phone.tapControl(t('camera.shutter'));
     await phone.tapControl(t('selfie.submit'));
-    await phone.tapControl(t('company.requestSent'));
+    await phone.dismissToast(t('company.requestSent'));
     await checkScreen(phone, 'company-pending');
     await company.reviewer.request(`POST /company/drivers/${driver.id}/review`, {
       decision: 'rejected',

@@ -16,6 +16,16 @@ export interface PhoneOptions extends BrowserContextOptions {
   simulator?: Partial<SimulatorState>;
 }
 
+/** Runs in the page. On a busy machine a toast can come and go between two polls. */
+function recordToasts() {
+  window.shownToasts = new Set();
+  new MutationObserver(() => {
+    document
+      .querySelectorAll('[role=alert] button')
+      .forEach((toast) => window.shownToasts.add(toast));
+  }).observe(document, { childList: true, subtree: true });
+}
+
 /** Drives the app in one browser context, as its user would. */
 export class Phone {
   readonly consoleErrors: string[] = [];
@@ -62,6 +72,7 @@ export class Phone {
       ...contextOptions,
     });
     context.setDefaultTimeout(20_000);
+    await context.addInitScript(recordToasts);
     const phone = new Phone(await context.newPage());
     const session = await context.newCDPSession(phone.page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 28, bottom: 14 } });
@@ -98,8 +109,17 @@ export class Phone {
     await this.getByRole(role, name).first().click();
   }
 
-  dismissToast(title: string) {
-    return this.getByRole('alert').getByRole('button', { name: title }).click();
+  /** Waits until the toast has been shown, and dismisses it if it is still on screen. */
+  async dismissToast(title: string) {
+    await expect
+      .poll(() =>
+        this.page.evaluate(() => [...window.shownToasts].map((toast) => toast.textContent).join()),
+      )
+      .toContain(title);
+    await this.page.evaluate(() => {
+      window.shownToasts.forEach((toast) => toast.click());
+      window.shownToasts.clear();
+    });
   }
 
   openTab(name: string) {

@@ -32,7 +32,7 @@ const TouchArea = styled(Touchable)`
 `;
 
 const Pill = styled.View<{ $isSelected?: boolean }>`
-  padding: 8px 12px;
+  padding: 8px 11px;
   border-radius: 20px;
   border-width: 1px;
   border-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.border)};
@@ -42,5 +42,5 @@ const Pill = styled.View<{ $isSelected?: boolean }>`
 export const ChipGroup = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
-  column-gap: 6px;
+  column-gap: 4px;
 `;

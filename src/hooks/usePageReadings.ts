@@ -12,6 +12,7 @@ interface PageReadings {
   /** Identifies the pages that are read. It is empty when there are none. */
   requestKey: string;
   isPending: boolean;
+  hasFailed: boolean;
   abortReadings(): void;
 }
 
@@ -53,6 +54,7 @@ export function usePageReadings({
     isPending: useAppSelector((state) =>
       selectors.some((select) => select && !select(state).isSuccess && !select(state).isError),
     ),
+    hasFailed: useAppSelector((state) => selectors.some((select) => select?.(state).isError)),
     requestKey: activeRequests
       .map((request) => `${request.type}:${request.file.fileName}`)
       .sort()

@@ -10,8 +10,7 @@ import type { Services } from '../services';
 import { accountCacheSlice } from './accountCacheSlice';
 import { backendApi } from './backendApi';
 import { deviceSlice } from './deviceSlice';
-import { observeDevice } from './observeDevice';
-import { sessionExpired, sessionSlice } from './sessionSlice';
+import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { walletSlice } from './walletSlice';
 
@@ -54,7 +53,5 @@ export function createAppStore(services: Services): {
         immutableCheck: false,
       }).concat(backendApi.middleware),
   });
-  observeDevice(services, store.dispatch);
-  services.backend.accounts.onSessionExpired(() => store.dispatch(sessionExpired()));
   return { store, persistor: persistStore(store) };
 }

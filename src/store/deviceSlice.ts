@@ -12,7 +12,7 @@ interface DeviceState {
   permissions: Record<PermissionName, PermissionStatus>;
 }
 
-/** `observeDevice` replaces these values before the first render. */
+/** `observeServices` replaces these values before the first render. */
 const initialState: DeviceState = {
   today: '',
   hour: 0,

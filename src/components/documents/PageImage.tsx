@@ -57,5 +57,7 @@ export const PageFrame = styled.View<{ $width: number }>`
   width: ${({ $width }) => $width}px;
   height: ${({ $width }) => Math.round($width / CARD_ASPECT_RATIO)}px;
   border-radius: ${({ $width }) => Math.round(4 + $width / 26)}px;
+  border-width: 1px;
+  border-color: ${({ theme }) => theme.colors.border};
   background-color: ${({ theme }) => theme.colors.accentTint};
 `;

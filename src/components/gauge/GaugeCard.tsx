@@ -46,7 +46,7 @@ export function GaugeCard({
       <BrandGradient />
       <Body $isStacked={isNarrow}>
         <GaugeRing {...ringProps} />
-        <Summary style={isNarrow ? { alignSelf: 'stretch' } : { flex: 1 }}>
+        <Summary style={isNarrow ? { maxWidth: '100%' } : { flex: 1 }}>
           <Text variant="header" color="onDark">
             {headline}
           </Text>

@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import { Row } from '../Flex';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+/** The pill covers the screen's top padding, so an unstable signal does not move the content. */
+const OVERLAY_STYLE = { minHeight: 20, marginTop: -4, marginBottom: -16 };
+
 export function ConnectionPill(): ReactElement | null {
   const { t } = useTranslation();
   const isConnected = useAppSelector((state) => state.device.isConnected);
+  const { isLargeText } = useLayout();
   if (isConnected) return null;
   return (
-    <Pill $gap={6} role="status">
-      <Icon name="cloud-offline-outline" size={14} color="background" />
-      <Text variant="badge" color="background">
+    <Pill $gap={4} role="status" style={!isLargeText && OVERLAY_STYLE}>
+      <Icon name="cloud-offline-outline" size={12} color="background" />
+      <Text variant="tab" color="background">
         {t('common.offline')}
       </Text>
     </Pill>
@@ -22,8 +27,8 @@ export function ConnectionPill(): ReactElement | null {
 
 const Pill = styled(Row)`
   align-self: center;
-  margin: 4px 0;
-  padding: 4px 12px;
+  z-index: 1;
+  padding: 0 10px;
   border-radius: 20px;
   background-color: ${({ theme }) => theme.colors.text};
 `;

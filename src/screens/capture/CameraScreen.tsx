@@ -13,6 +13,7 @@ import { useDraft, useRejectionReason } from '../../hooks/useDraft';
 import { useDriverData } from '../../hooks/useDriverData';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLayout } from '../../hooks/useLayout';
+import { usePageReadings } from '../../hooks/usePageReadings';
 import type { ScreenProps } from '../../navigation/routes';
 import { GUTTER } from '../../theme/theme';
 import { getGuideAspectRatio } from '../../uploads/intake/imageGeometry';
@@ -35,6 +36,8 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
   const { type } = draft.values;
   const camera = useCamera(getGuideAspectRatio(type));
   const pickPages = usePickPages();
+  // The front is read while the driver photographs the back. The form shows the result.
+  usePageReadings(draft);
   const [pageIndex, setPageIndex] = useState(route.params.pageIndex);
   const [isTwoSided] = useState(isCardType(type) && draft.pages.length === 0);
   const [isTorchOn, setIsTorchOn] = useState(false);

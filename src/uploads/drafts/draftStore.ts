@@ -24,6 +24,8 @@ export interface DraftStore {
   movePage(draftId: string, fromIndex: number, toIndex: number): Promise<void>;
   removePage(draftId: string, pageIndex: number): Promise<void>;
   deleteDraft(draftId: string): Promise<void>;
+  /** Forgets the draft unless it was modified, so that it no longer retains its document's files. */
+  releaseDraft(draftId: string): void;
 }
 
 export function getDraftsStorageKey(accountId: string): string {
@@ -77,6 +79,10 @@ export async function openDraftStore(
     subscribe: changes.subscribe,
     startDraft(draft) {
       drafts = [...drafts, draft];
+      changes.emit();
+    },
+    releaseDraft(draftId) {
+      drafts = drafts.filter((draft) => draft.id !== draftId || draft.isModified);
       changes.emit();
     },
     setValues: (draftId, values) => updateDraft(draftId, () => ({ values })),

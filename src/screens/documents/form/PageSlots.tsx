@@ -9,30 +9,34 @@ import { Icon } from '../../../components/Icon';
 import { HorizontalScroll } from '../../../components/layout/HorizontalScroll';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useLayout } from '../../../hooks/useLayout';
+import { GUTTER } from '../../../theme/theme';
 import type { Draft } from '../../../uploads/drafts/draft';
 import { CARD_ASPECT_RATIO } from '../../../uploads/intake/imageGeometry';
 import { usePageActions } from './usePageActions';
 
-const SLOT_WIDTH = 134;
+const SLOT_GAP = 10;
 const ADD_SLOT_WIDTH = 62;
 
 export function PageSlots({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation();
   const { addPage, showPageMenu } = usePageActions(draft);
+  // Two pages and the add button fill the screen's width.
+  const slotWidth = (useLayout().windowWidth - ADD_SLOT_WIDTH) / 2 - GUTTER - SLOT_GAP;
   const { type } = draft.values;
   const pageCount = draft.pages.length;
   const isNextPageExpected = pageCount === 0 || getPageSide(type, pageCount) !== 'page';
 
   return (
     <HorizontalScroll>
-      <Slots $gap={10}>
+      <Slots $gap={SLOT_GAP}>
         {draft.pages.map((page, index) => (
           <Slot
             key={page.fileName}
             aria-label={t('pages.options', { page: getPageLabel(t, type, index) })}
             onPress={() => showPageMenu(page, index)}
           >
-            <PageFrame $width={SLOT_WIDTH}>
+            <PageFrame $width={slotWidth}>
               <PageImage page={page} />
               <RetakeIcon>
                 <Icon name="camera-reverse" size={16} color="onDark" />
@@ -46,7 +50,12 @@ export function PageSlots({ draft }: { draft: Draft }): ReactElement {
         ))}
         {pageCount < MAX_PAGE_COUNT && (
           <Slot aria-label={t('pages.add')} onPress={addPage}>
-            <EmptyFrame style={{ width: isNextPageExpected ? SLOT_WIDTH : ADD_SLOT_WIDTH }}>
+            <EmptyFrame
+              style={{
+                width: isNextPageExpected ? slotWidth : ADD_SLOT_WIDTH,
+                height: slotWidth / CARD_ASPECT_RATIO,
+              }}
+            >
               <Icon name="add" size={24} color="primary" />
             </EmptyFrame>
             {isNextPageExpected && (
@@ -81,7 +90,6 @@ const RetakeIcon = styled.View`
 const EmptyFrame = styled.View`
   align-items: center;
   justify-content: center;
-  height: ${Math.round(SLOT_WIDTH / CARD_ASPECT_RATIO)}px;
   border-radius: 10px;
   border: 1.5px dashed ${({ theme }) => theme.colors.switchOff};
 `;

@@ -26,7 +26,7 @@ export function ReadingCard({
   const { t } = useTranslation();
   const today = useToday();
   const { retakePage } = usePageActions(draft);
-  const { readings, requestKey, isPending, abortReadings } = usePageReadings(draft);
+  const { readings, requestKey, isPending, hasFailed, abortReadings } = usePageReadings(draft);
   const isConnected = useAppSelector((state) => state.device.isConnected);
   // Offline the card starts dismissed, so that it cannot appear later under a finger.
   const [dismissedKey, setDismissedKey] = useState(isConnected ? '' : requestKey);
@@ -58,7 +58,7 @@ export function ReadingCard({
         ),
       };
     }
-    if (readings.every((reading) => reading === undefined)) {
+    if (hasFailed && suggestion.fields.expiryDate === undefined) {
       return { title: t('reading.unavailable.title'), body: t('reading.unavailable.message') };
     }
     const { detectedOtherType } = suggestion;

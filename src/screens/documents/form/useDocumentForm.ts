@@ -46,6 +46,8 @@ export function useDocumentForm(draft: Draft): { form: DocumentForm; submission:
     return () => subscription.unsubscribe();
   }, [form, draftStore, draft.id]);
 
+  useEffect(() => () => draftStore.releaseDraft(draft.id), [draftStore, draft.id]);
+
   function closeForm(): void {
     const isDetailOpen = navigation.getState().routes.some(({ name }) => name === 'DocumentDetail');
     disableGuard();

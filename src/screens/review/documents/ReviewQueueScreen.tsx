@@ -25,7 +25,7 @@ export function ReviewQueueScreen(): ReactElement {
       renderItem={({ documentId, driverId, driverName, type, submittedAt }) => (
         <ListRow
           title={driverName}
-          subtitle={`${t(`types.${type}`)} · ${formatTimestamp(submittedAt)}`}
+          subtitle={`${t(`typesShort.${type}`)} · ${formatTimestamp(submittedAt)}`}
           leading={<IconTile icon={DOCUMENT_ICONS[type]} />}
           onPress={() =>
             navigation.navigate('DocumentReview', { driverId, documentId, isFromQueue: true })

@@ -1,15 +1,17 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import { getLocalDate } from '@vigenta/core';
 import { PERMISSION_NAMES } from '../device/permissions';
+import type { Unsubscribe } from '../device/subscription';
 import type { Services } from '../services';
 import { backendApi, REFRESHABLE_TAGS } from './backendApi';
 import { deviceStateChanged, permissionChecked } from './deviceSlice';
+import { sessionExpired } from './sessionSlice';
 
-/** Mirrors the device's state into the store for the lifetime of the app. */
-export function observeDevice(
-  { clock, locale, network, lifecycle, permissions }: Services,
+/** Mirrors the device's state and the session's expiry into the store. */
+export function observeServices(
+  { backend, clock, locale, network, lifecycle, permissions }: Services,
   dispatch: Dispatch,
-): void {
+): Unsubscribe {
   function readDeviceState(): void {
     const now = clock.now();
     dispatch(
@@ -36,7 +38,11 @@ export function observeDevice(
   }
 
   refreshAll();
-  clock.onTick(readDeviceState);
-  network.onChange(refreshAll);
-  lifecycle.onChange(refreshAll);
+  const subscriptions = [
+    clock.onTick(readDeviceState),
+    network.onChange(refreshAll),
+    lifecycle.onChange(refreshAll),
+    backend.accounts.onSessionExpired(() => dispatch(sessionExpired())),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
