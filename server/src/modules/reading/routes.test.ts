@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createSampleCard, renderCardSvg } from '../../../../dev/samples';
 import { createCardScanPdf, createCardTextPdf } from '../../../../dev/samples/cardPdf';
+import { renderRepeated, renderSvg, renderText } from '../../../../dev/samples/svg';
 import {
   createDriver,
   createFileForm,
@@ -96,6 +97,13 @@ describe('a photo', () => {
 
     expect(reading.issueDate?.value).toBe(CAP.issueDate);
     expect(reading.expiryDate).toBeUndefined();
+  });
+
+  it('gives an empty reading for a page with far more text than a card', async () => {
+    const line = '4b. 14/03/2030 según las condiciones generales';
+    const text = renderRepeated(36, (index) => renderText(line, 20, 40 + index * 30, { size: 20 }));
+
+    expect(await readPage('cap', await createPhoto(renderSvg(520, 1140, text)))).toEqual({});
   });
 
   it.each([

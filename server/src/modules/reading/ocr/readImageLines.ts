@@ -22,8 +22,8 @@ const MIN_RELATIVE_HEIGHT = 0.55;
 const MIN_ASPECT_RATIO = 0.5;
 const MAX_ASPECT_RATIO = 32;
 const MAX_SHORT_ROW_COUNT = 4;
-/** Enough for both sides of a card on one page. */
-const MAX_ROW_COUNT = 40;
+/** In line heights, for about 900 characters. A page with more text is not a card. */
+const MAX_TOTAL_TEXT_WIDTH = 450;
 
 function toImageBox(box: RotatedBox, { width, height }: Size): ImageBox {
   return getBoundingBox(
@@ -54,10 +54,8 @@ function selectRows(boxes: RotatedBox[], region: RotatedBox): RotatedBox[][] {
   const rows = groupIntoRows(alignShortBoxes(fieldBoxes, region), region);
   // Many rows of only short boxes are a table's empty rows. A few can be field 9.
   const longRows = rows.filter((row) => row.some(isLongBox));
-  return (rows.length - longRows.length > MAX_SHORT_ROW_COUNT ? longRows : rows).slice(
-    0,
-    MAX_ROW_COUNT,
-  );
+  const hasEmptyTableRows = rows.length - longRows.length > MAX_SHORT_ROW_COUNT;
+  return hasEmptyTableRows ? longRows : rows;
 }
 
 /** Returns the rows of text in `image` from top to bottom, at any rotation of the image. */
@@ -67,9 +65,12 @@ export async function readImageLines(models: OcrModels, image: GrayImage): Promi
   if (!region) return [];
   const pixelCount = region.isTextSmall ? PIXEL_COUNTS.high : PIXEL_COUNTS.medium;
   const boxes = await detectTextBoxes(models, image, region, pixelCount);
+  const rows = selectRows(boxes, region);
+  const totalTextWidth = rows.flat().reduce((sum, box) => sum + box.width / box.height, 0);
+  if (totalTextWidth > MAX_TOTAL_TEXT_WIDTH) return [];
 
   const lines: TextLine[] = [];
-  for (const row of selectRows(boxes, region)) {
+  for (const row of rows) {
     const characters = await recognizeRow(models, image, row);
     lines.push({
       text: joinSymbols(characters),

@@ -22,8 +22,9 @@ const COLUMNS_PER_STEP = 8;
 const MIN_CLASS_PROBABILITY = 0.002;
 
 const GLARE_LUMINANCE = 248;
-const MAX_GLARE_SHARE = 0.2;
 const MIN_GLARE_PIXEL_COUNT = 60;
+const WHITE_LUMINANCE = 238;
+const MIN_WHITE_BACKGROUND_SHARE = 0.25;
 
 async function predictProbabilities(models: OcrModels, crop: GrayImage): Promise<Float32Array> {
   const plane = new Float32Array(crop.data).map((value) => value / 127.5 - 1);
@@ -75,6 +76,11 @@ function decodeSteps(
   return predictions.filter(({ symbol }) => symbol !== '');
 }
 
+function hasWhiteBackground({ data }: GrayImage): boolean {
+  const whitePixelCount = data.filter((value) => value >= WHITE_LUMINANCE).length;
+  return whitePixelCount >= data.length * MIN_WHITE_BACKGROUND_SHARE;
+}
+
 function countGlarePixels(crop: GrayImage, startColumn: number, endColumn: number): number {
   let pixelCount = 0;
   for (let rowOffset = 0; rowOffset < crop.data.length; rowOffset += crop.width) {
@@ -103,8 +109,7 @@ export async function recognizeCharacters(
   });
   const probabilities = await predictProbabilities(models, input);
   const predictions = decodeSteps(probabilities, models.symbols, COLUMNS_PER_STEP / widthScale);
-  const isBackgroundWhite =
-    countGlarePixels(crop, 0, crop.width) > crop.data.length * MAX_GLARE_SHARE;
+  const canDetectGlare = !hasWhiteBackground(crop);
 
   return predictions.map(({ symbol, confidence, column }, index) => {
     const previous = predictions[index - 1];
@@ -112,7 +117,7 @@ export async function recognizeCharacters(
     const startColumn = previous ? (previous.column + column) / 2 : 0;
     const endColumn = next ? (column + next.column) / 2 : crop.width;
     const hasGlare =
-      !isBackgroundWhite && countGlarePixels(crop, startColumn, endColumn) >= MIN_GLARE_PIXEL_COUNT;
+      canDetectGlare && countGlarePixels(crop, startColumn, endColumn) >= MIN_GLARE_PIXEL_COUNT;
     const centerOffset = { x: (startColumn + endColumn - crop.width) / 2 / scale, y: 0 };
     return {
       symbol,

@@ -4,7 +4,7 @@ import { isLongBox } from './detection';
 const NEIGHBOR_COUNT = 5;
 const MAX_ROW_OFFSET_IN_HEIGHTS = 0.45;
 
-/** A short box's detected angle is unreliable, so it takes that of the long boxes in nearby rows. */
+/** A short box's detected angle is unreliable, so it takes that of nearby long boxes. */
 export function alignShortBoxes(boxes: RotatedBox[], region: RotatedBox): RotatedBox[] {
   const longBoxes = boxes.filter(isLongBox);
   return boxes.map((box) => {

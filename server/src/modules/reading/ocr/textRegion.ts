@@ -24,11 +24,13 @@ const MARGIN_IN_LINE_HEIGHTS = 3;
 /** With fewer lines, the coarse detection probably missed part of the card. */
 const MIN_RELIABLE_LINE_COUNT = 7;
 const WIDE_MARGIN_IN_LINE_HEIGHTS = 8;
-/** A card's lines are below this share of a full-page scan. */
+/** As a share of the image's long edge. A card on a full-page scan has smaller lines. */
 const SMALL_TEXT_RELATIVE_HEIGHT = 0.021;
 
 const MAX_PROBE_COUNT = 4;
 const MAX_PROBE_ASPECT_RATIO = 3.5;
+/** Makes a confidence of 0.99 count almost fully, and 0.8 hardly at all. */
+const CERTAINTY_EXPONENT = 16;
 const DECISIVE_SCORE = 2.5;
 
 interface TextRegion extends RotatedBox {
@@ -66,7 +68,7 @@ async function scoreLegibility(
   const characters = await recognizeCharacters(models, image, box);
   return characters
     .filter(({ symbol }) => /[A-Z\d.]/.test(symbol))
-    .reduce((score, { confidence }) => score + confidence ** 16, 0);
+    .reduce((score, { confidence }) => score + confidence ** CERTAINTY_EXPONENT, 0);
 }
 
 async function scoreDetection(
@@ -116,11 +118,8 @@ export async function locateTextRegion(
     ? await detectInWholeImage(models, image, angle, PIXEL_COUNTS.high)
     : [];
 
-  const margin =
-    lineHeight *
-    (lineBoxes.length < MIN_RELIABLE_LINE_COUNT
-      ? WIDE_MARGIN_IN_LINE_HEIGHTS
-      : MARGIN_IN_LINE_HEIGHTS);
+  const hasFewLines = lineBoxes.length < MIN_RELIABLE_LINE_COUNT;
+  const margin = lineHeight * (hasFewLines ? WIDE_MARGIN_IN_LINE_HEIGHTS : MARGIN_IN_LINE_HEIGHTS);
   const corners = [...boxes, ...smallBoxes]
     .map((box) => ({ ...box, width: box.width + 2 * margin, height: box.height + 2 * margin }))
     .flatMap(getRotatedBoxCorners)
