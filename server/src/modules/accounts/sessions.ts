@@ -3,6 +3,7 @@ import type { Session, User } from '@vigenta/core';
 import { LessThan, LessThanOrEqual, type EntityManager } from 'typeorm';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { definePreparedQuery } from '../../platform/database/preparedQuery';
 import { RequestError } from '../../platform/errors';
 import type { Caller } from '../../platform/http/route';
 import { SessionEntity, UserEntity } from './entities';
@@ -11,6 +12,8 @@ const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const SESSION_LIFETIME_MS = 365 * DAY_MS;
 
 type RefreshClaims = { sessionId: string; generation: number };
+
+const selectSession = definePreparedQuery('select_session', 'SELECT FROM sessions WHERE id = $1');
 
 function createUnauthorizedError(tokenName: string): RequestError {
   return new RequestError('unauthorized', `The ${tokenName} is missing, expired or revoked.`);
@@ -78,12 +81,9 @@ export async function authenticateCaller(
   accessToken: string,
 ): Promise<Caller> {
   const caller = await tokenSigner.verify<Caller>('access', accessToken);
-  if (
-    caller === null ||
-    !(await database.manager.existsBy(SessionEntity, { id: caller.sessionId }))
-  ) {
-    throw createUnauthorizedError('access token');
-  }
+  if (caller === null) throw createUnauthorizedError('access token');
+  const sessions = await selectSession(database.manager, [caller.sessionId]);
+  if (sessions.length === 0) throw createUnauthorizedError('access token');
   return caller;
 }
 

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_NOTIFICATION_PREFS, type User } from '@vigenta/core';
 import type { DataSource, EntityManager } from 'typeorm';
+import { definePreparedQuery } from '../../platform/database/preparedQuery';
 import { createNotFoundError } from '../../platform/errors';
 import { OutgoingMailEntity } from '../../platform/mail/outbox';
 import { NotificationPrefsEntity } from '../notifications/entities';
 import { OneTimeCodeEntity, UserEntity, type UserRow } from './entities';
+
+const lockUser = definePreparedQuery(
+  'lock_user',
+  'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE',
+);
 
 export async function createUser(
   manager: EntityManager,
@@ -33,12 +39,8 @@ export function runWithUserLock<T>(
   operation: (manager: EntityManager) => Promise<T>,
 ): Promise<T> {
   return database.transaction(async (manager) => {
-    const user = await manager.findOne(UserEntity, {
-      select: { id: true },
-      where: { id: userId },
-      lock: { mode: 'for_no_key_update' },
-    });
-    if (user === null) throw createNotFoundError();
+    const lockedUsers = await lockUser(manager, [userId]);
+    if (lockedUsers.length === 0) throw createNotFoundError();
     return operation(manager);
   });
 }

@@ -1,6 +1,7 @@
 import type { DocumentRecord } from '@vigenta/core';
 import type { EntityManager } from 'typeorm';
 import type { Context } from '../../platform/context';
+import { definePreparedQuery } from '../../platform/database/preparedQuery';
 import { createNotFoundError } from '../../platform/errors';
 import { requireReviewerAccess } from '../companies/activeLinks';
 import { DocumentEntity } from './entities';
@@ -46,10 +47,15 @@ const SELECT_RECORDS_SQL = `
     ON effective_review.document_id = document.id
     AND effective_review.company_id = link.company_id AND effective_review.is_effective`;
 
-const LIST_RECORDS_SQL = `${SELECT_RECORDS_SQL}
-  WHERE document.driver_id = $1 ORDER BY document.created_at, document.id`;
+const selectDriverRecords = definePreparedQuery<DocumentRecord>(
+  'select_driver_records',
+  `${SELECT_RECORDS_SQL} WHERE document.driver_id = $1 ORDER BY document.created_at, document.id`,
+);
 
-const GET_RECORD_SQL = `${SELECT_RECORDS_SQL} WHERE document.id = $1`;
+const selectRecord = definePreparedQuery<DocumentRecord>(
+  'select_record',
+  `${SELECT_RECORDS_SQL} WHERE document.id = $1`,
+);
 
 /** `viewerCompanyId` is null for the driver, who sees the reviews of every company. */
 export function listDocumentRecords(
@@ -57,7 +63,7 @@ export function listDocumentRecords(
   driverId: string,
   viewerCompanyId: string | null,
 ): Promise<DocumentRecord[]> {
-  return manager.query(LIST_RECORDS_SQL, [driverId, viewerCompanyId]);
+  return selectDriverRecords(manager, [driverId, viewerCompanyId]);
 }
 
 /** Checks no access. `viewerCompanyId` is as in `listDocumentRecords`. */
@@ -66,10 +72,7 @@ export async function getDocumentRecord(
   documentId: string,
   viewerCompanyId: string | null,
 ): Promise<DocumentRecord> {
-  const [record] = await manager.query<DocumentRecord[]>(GET_RECORD_SQL, [
-    documentId,
-    viewerCompanyId,
-  ]);
+  const [record] = await selectRecord(manager, [documentId, viewerCompanyId]);
   if (record === undefined) throw createNotFoundError();
   return record;
 }

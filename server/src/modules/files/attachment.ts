@@ -1,12 +1,15 @@
 import { IsNull, Not, type EntityManager } from 'typeorm';
+import { definePreparedQuery } from '../../platform/database/preparedQuery';
 import { RequestError } from '../../platform/errors';
 import { FileEntity } from './entities';
 
 /** One conditional update, so the orphan clean-up cannot delete a file between check and write. */
-const ATTACH_PAGES_SQL = `
-  UPDATE files SET document_id = $2, page = array_position($3, id), expires_at = NULL
-  WHERE id = ANY($3) AND owner_id = $1 AND (expires_at IS NOT NULL OR document_id = $2)
-  RETURNING id`;
+const updatePages = definePreparedQuery<{ id: string }>(
+  'update_pages',
+  `UPDATE files SET document_id = $2, page = array_position($3, id), expires_at = NULL
+   WHERE id = ANY($3) AND owner_id = $1 AND (expires_at IS NOT NULL OR document_id = $2)
+   RETURNING id`,
+);
 
 function createFilesMissingError(missingFileIds: string[]): RequestError {
   return new RequestError(
@@ -22,11 +25,7 @@ export async function attachPages(
   document: { id: string; driverId: string },
   fileIds: string[],
 ): Promise<void> {
-  const [attachedFiles] = await manager.query<[{ id: string }[]]>(ATTACH_PAGES_SQL, [
-    document.driverId,
-    document.id,
-    fileIds,
-  ]);
+  const attachedFiles = await updatePages(manager, [document.driverId, document.id, fileIds]);
   const missingFileIds = fileIds.filter((fileId) => !attachedFiles.some(({ id }) => id === fileId));
   if (missingFileIds.length > 0) throw createFilesMissingError(missingFileIds);
 }

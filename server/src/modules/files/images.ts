@@ -5,7 +5,8 @@ import { RequestError } from '../../platform/errors';
 import type { Upload } from '../../platform/http/upload';
 
 const MAX_PIXEL_COUNT = 64_000_000;
-const REENCODE_JPEG_QUALITY = 88;
+/** Optimised coding buffers the whole image a second time, to save a few percent. */
+const REENCODE_JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
 const DECODE_CHECK_EDGE_PIXELS = 64;
 
 // Each image is read once, so libvips's operation cache would only hold memory and open files.
@@ -32,8 +33,7 @@ function needsReencoding({ exif, xmp, iptc, comments, hasAlpha }: Metadata): boo
 /** sharp writes no metadata unless asked to, which removes the location. */
 async function reencodeImage({ path, mime }: Upload): Promise<number> {
   const image = openImage(path).autoOrient().flatten({ background: 'white' });
-  const encoder =
-    mime === 'image/png' ? image.png() : image.jpeg({ quality: REENCODE_JPEG_QUALITY });
+  const encoder = mime === 'image/png' ? image.png() : image.jpeg(REENCODE_JPEG_OPTIONS);
   const bytes = await encoder.toBuffer().catch(throwDamagedImageError);
   await writeFile(path, bytes);
   return bytes.length;

@@ -1,6 +1,7 @@
 import type { UploadedFile } from '@vigenta/core';
 import { addMilliseconds } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { definePreparedQuery } from '../../platform/database/preparedQuery';
 import { RequestError } from '../../platform/errors';
 import type { Upload } from '../../platform/http/upload';
 import { ORPHAN_LIFETIME_MS } from './deletion';
@@ -10,11 +11,13 @@ import { countPdfPages } from './pdfs';
 export const MAX_STORAGE_BYTES = 2_000_000_000;
 const MAX_FILE_COUNT = 5000;
 
-const INSERT_FILE_WITHIN_QUOTA_SQL = `
-  INSERT INTO files (id, owner_id, mime, size_bytes, pdf_page_count, expires_at)
-  SELECT $1, $2, $3, $4::integer, $5, $6 FROM files WHERE owner_id = $2
-  HAVING count(*) < ${MAX_FILE_COUNT} AND coalesce(sum(size_bytes), 0) + $4 <= ${MAX_STORAGE_BYTES}
-  RETURNING id`;
+const insertFileWithinQuota = definePreparedQuery(
+  'insert_file_within_quota',
+  `INSERT INTO files (id, owner_id, mime, size_bytes, pdf_page_count, expires_at)
+   SELECT $1, $2, $3, $4::integer, $5, $6 FROM files WHERE owner_id = $2
+   HAVING count(*) < ${MAX_FILE_COUNT} AND coalesce(sum(size_bytes), 0) + $4 <= ${MAX_STORAGE_BYTES}
+   RETURNING id`,
+);
 
 async function validateUpload(context: Context, upload: Upload): Promise<UploadedFile> {
   const { id, mime, sizeBytes } = upload;
@@ -30,7 +33,7 @@ export async function storeUpload(
 ): Promise<UploadedFile> {
   const file = await validateUpload(context, upload);
   const expiresAt = addMilliseconds(context.clock.now(), ORPHAN_LIFETIME_MS);
-  const insertedRows = await context.database.query<unknown[]>(INSERT_FILE_WITHIN_QUOTA_SQL, [
+  const insertedRows = await insertFileWithinQuota(context.database.manager, [
     file.id,
     ownerId,
     file.mime,

@@ -1,16 +1,23 @@
 import type { IsoDate, NotificationPrefs } from '@vigenta/core';
 import type { EntityManager } from 'typeorm';
 import type { Context } from '../../platform/context';
+import { definePreparedQuery } from '../../platform/database/preparedQuery';
 import { createNotFoundError, RequestError } from '../../platform/errors';
 import { getZonedDate, isKnownTimeZone } from '../../platform/timeZones';
 import { runWithUserLock } from '../accounts/users';
 import { rescheduleReminders } from '../reminders/schedule';
 import { NoticeEntity, NotificationPrefsEntity } from './entities';
 
+const selectPrefs = definePreparedQuery<NotificationPrefs>(
+  'select_prefs',
+  `SELECT push_enabled AS "pushEnabled", email_enabled AS "emailEnabled", lead_days AS "leadDays",
+     time_zone AS "timeZone", language
+   FROM notification_prefs WHERE user_id = $1`,
+);
+
 export async function getPrefs(manager: EntityManager, userId: string): Promise<NotificationPrefs> {
-  const row = await manager.findOneBy(NotificationPrefsEntity, { userId });
-  if (row === null) throw createNotFoundError();
-  const { userId: _userId, ...prefs } = row;
+  const [prefs] = await selectPrefs(manager, [userId]);
+  if (prefs === undefined) throw createNotFoundError();
   return prefs;
 }
 
