@@ -2,23 +2,14 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { REQUIREMENT_STATUSES } from '@vigenta/core';
 import { beforeAll, expect, it } from 'vitest';
-import {
-  createDriver,
-  dumpDatabase,
-  sendRequest,
-  startTestServer,
-  type TestServer,
-} from '../../test/support';
+import { createDriver, dumpDatabase, sendRequest } from '../../test/support';
+import { setUpSuiteServer } from '../../test/support/suiteServer';
 import { seedDatabase } from './seedDatabase';
 import { TEST_EMAILS, TEST_LOGINS, TEST_PASSWORD } from './testLogins';
 
-let server: TestServer;
+const server = setUpSuiteServer();
 
-beforeAll(async () => {
-  server = await startTestServer();
-  await seedDatabase(server.context);
-  return server.stop;
-});
+beforeAll(() => seedDatabase(server.context));
 
 async function requestAsReviewer(route: string) {
   const credentials = { email: TEST_EMAILS.reviewer, password: TEST_PASSWORD };

@@ -9,10 +9,10 @@ import {
   listNotices,
   registerDevice,
   sendRequest,
-  startTestServer,
-  type TestServer,
+  uploadFile,
   type TestUser,
 } from '../support';
+import { setUpSuiteServer } from '../support/suiteServer';
 import { createRouteFixture, getRouteName, type RouteFixture } from './routeFixture';
 
 const ACTORS = [
@@ -71,12 +71,7 @@ const ACCESS_TABLE: Record<string, number[]> = {
   'POST /company/drivers/:id/review': [401, 404, 404, 200, 404, 404, 404],
 };
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 /** Returns null for nobody. */
 async function prepareActor(
@@ -156,6 +151,13 @@ describe.each(ACTORS)('as %s', (actor) => {
       const { status } = await sendRequestAs(user, routeName.replace(':id', fixture.selfieFileId));
       expect(status).toBe(getExpectedStatus(routeName));
     },
+  );
+});
+
+it("hides an unattached upload from the company's reviewer", async () => {
+  const { owner, company } = await createRouteFixture(server);
+  expect((await company.reviewer.request(`GET /files/${await uploadFile(owner)}`)).status).toBe(
+    404,
   );
 });
 

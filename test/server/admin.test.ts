@@ -1,21 +1,14 @@
 import { beforeAll, expect, it } from 'vitest';
-import {
-  createCompany,
-  createDriver,
-  createEmail,
-  dumpDatabase,
-  sendRequest,
-  startTestServer,
-  type TestServer,
-} from '../support';
+import { createCompany, createDriver, createEmail, dumpDatabase, sendRequest } from '../support';
+import { setUpSuiteServer } from '../support/suiteServer';
 import { buildServer, type ServerBuild } from '../support/serverProcess';
 
 let build: ServerBuild;
-let server: TestServer;
+const server = setUpSuiteServer();
 
 beforeAll(async () => {
-  [build, server] = await Promise.all([buildServer(), startTestServer()]);
-  return () => Promise.all([build.remove(), server.stop()]);
+  build = await buildServer();
+  return build.remove;
 });
 
 /** `commandLine` is split at spaces. */

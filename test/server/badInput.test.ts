@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { MAX_JSON_BODY_BYTES } from '../../server/src/platform/http/router';
 import { ROUTES } from '../../server/src/routes';
-import { startTestServer, type TestServer } from '../support';
+import {} from '../support';
+import { setUpSuiteServer } from '../support/suiteServer';
 import { createRouteFixture, getRouteName, type RouteFixture } from './routeFixture';
 
 const BOUNDARY_VALUES = [
@@ -36,13 +37,11 @@ const jsonRouteNames = ROUTES.filter(({ body, hasUpload }) => body && !hasUpload
 const uploadRouteNames = ROUTES.filter(({ hasUpload }) => hasUpload).map(getRouteName);
 
 let fixture: RouteFixture;
-let server: TestServer;
+const server = setUpSuiteServer();
 
-beforeAll(async () => {
-  server = await startTestServer();
+beforeAll(() => {
   // A 429 would hide the validation that these tests exercise.
   vi.spyOn(server.context.rateLimiter, 'consume').mockResolvedValue();
-  return server.stop;
 });
 
 beforeEach(async () => {

@@ -1,19 +1,8 @@
-import { beforeAll, expect, it } from 'vitest';
-import {
-  createCompany,
-  createDriver,
-  createFileForm,
-  putChanges,
-  startTestServer,
-  type TestServer,
-} from '../support';
+import { expect, it } from 'vitest';
+import { createCompany, createDriver, createFileForm, putChanges } from '../support';
+import { setUpSuiteServer } from '../support/suiteServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 it('logs requests without tokens, codes or personal data', async () => {
   const driver = await createDriver(server);

@@ -1,5 +1,5 @@
 import type { Session } from '@vigenta/core';
-import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import {
   createCompany,
   createDocument,
@@ -11,18 +11,12 @@ import {
   registerDevice,
   sendRequest,
   signInUser,
-  startTestServer,
   uploadFile,
-  type TestServer,
 } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../platform/clock';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 const refreshSession = ({ refreshToken }: Session) =>
   sendRequest(server.url, 'POST /auth/refresh', { refreshToken });

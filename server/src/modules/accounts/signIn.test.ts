@@ -1,22 +1,11 @@
-import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import {
-  createDriver,
-  createEmail,
-  dumpDatabase,
-  sendRequest,
-  startTestServer,
-  type TestServer,
-} from '../../../../test/support';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createDriver, createEmail, dumpDatabase, sendRequest } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { MINUTE_MS } from '../../platform/clock';
 import { AUTH_REQUESTS_PER_IP, CODES_PER_EMAIL, PASSWORD_ATTEMPTS_PER_EMAIL } from './rateLimits';
 
 const PASSWORD = 'contraseña larga';
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 const post = (path: string, body: object) => sendRequest(server.url, `POST /auth/${path}`, body);
 

@@ -1,4 +1,4 @@
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import {
   createCompany,
   createDriver,
@@ -6,22 +6,16 @@ import {
   listStoredFileIds,
   putChanges,
   registerDevice,
-  startTestServer,
   uploadFile,
   type TestCompany,
-  type TestServer,
   type TestUser,
 } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { INVITE_CODE_ATTEMPTS_PER_USER } from './inviteCodes';
 
 let driver: TestUser;
 let company: TestCompany;
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 beforeEach(async () => {
   driver = await createDriver(server);

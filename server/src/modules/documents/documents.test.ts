@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   createCompany,
   createDriver,
@@ -10,22 +10,16 @@ import {
   prepareDocumentRequest,
   putChanges,
   putDocument,
-  startTestServer,
   uploadFile,
-  type TestServer,
   type TestUser,
 } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { DocumentEntity } from './entities';
 import { MAX_DOCUMENT_COUNT } from './service';
 
 const RACE_COUNT = 15;
 let driver: TestUser;
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 beforeEach(async () => {
   driver = await createDriver(server);

@@ -1,7 +1,7 @@
 import { utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { beforeAll, beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import {
   createCompany,
   createDriver,
@@ -9,21 +9,15 @@ import {
   listStoredFileIds,
   postDocument,
   prepareDocumentRequest,
-  startTestServer,
   uploadFile,
-  type TestServer,
   type TestUser,
 } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { DAY_MS, HOUR_MS } from '../../platform/clock';
 import { deleteOrphanFiles } from './deletion';
 
 let driver: TestUser;
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 beforeEach(async () => {
   driver = await createDriver(server);

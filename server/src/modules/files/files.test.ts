@@ -2,27 +2,21 @@ import { readFile } from 'node:fs/promises';
 import { MAX_FILE_BYTES } from '@vigenta/core';
 import { PDFDocument, rgb } from 'pdf-lib';
 import sharp from 'sharp';
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import {
   createDriver,
   createFileForm,
   createImage,
   listStoredFileIds,
-  startTestServer,
   uploadFile,
-  type TestServer,
   type TestUser,
 } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { FileEntity } from './entities';
 import { MAX_STORAGE_BYTES } from './uploads';
 
 let driver: TestUser;
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 beforeEach(async () => {
   driver = await createDriver(server);

@@ -1,5 +1,5 @@
 import type { DocumentRecord } from '@vigenta/core';
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import {
   createCompany,
   createDriver,
@@ -9,21 +9,15 @@ import {
   postDocumentReview,
   putDocument,
   registerDevice,
-  startTestServer,
   type TestCompany,
-  type TestServer,
   type TestUser,
 } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 
 let driver: TestUser;
 let company: TestCompany;
 let document: DocumentRecord;
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 beforeEach(async () => {
   driver = await createDriver(server);

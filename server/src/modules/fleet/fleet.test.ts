@@ -1,4 +1,4 @@
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import {
   createCompany,
   createDriver,
@@ -7,19 +7,13 @@ import {
   postDocumentReview,
   putChanges,
   putDocument,
-  startTestServer,
   type TestCompany,
-  type TestServer,
 } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { PAGE_SIZE } from './pagination';
 
 let company: TestCompany;
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 beforeEach(async () => {
   server.clock.set('2027-07-01T00:30+02:00');

@@ -1,6 +1,6 @@
 import { addDays, computeGauge, MANDATORY_TYPE_OPTIONS } from '@vigenta/core';
 import fc from 'fast-check';
-import { beforeAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import {
   createCompany,
   createDriver,
@@ -8,18 +8,12 @@ import {
   listDocuments,
   postDocument,
   postDocumentReview,
-  startTestServer,
-  type TestServer,
 } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 
 const TODAY = '2027-03-01';
 const FILTER_BY_COLOR = { red: 'not_in_order', amber: 'expiring', green: 'valid' };
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 const createDocumentArbitrary = (types) =>
   fc.record({

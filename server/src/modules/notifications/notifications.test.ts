@@ -1,5 +1,5 @@
 import { DEFAULT_NOTIFICATION_PREFS } from '@vigenta/core';
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import {
   collectNotices,
   createCompany,
@@ -12,19 +12,13 @@ import {
   putChanges,
   registerDevice,
   signInUser,
-  startTestServer,
-  type TestServer,
   type TestUser,
 } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { MINUTE_MS } from '../../platform/clock';
 
 let driver: TestUser;
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 beforeEach(async () => {
   driver = await createDriver(server);

@@ -1,23 +1,17 @@
 import { addDays, getDueLeadDay, LEAD_DAY_OPTIONS, REMINDER_HOUR } from '@vigenta/core';
 import fc from 'fast-check';
-import { beforeAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import {
   collectNotices,
   createDriver,
   postDocument,
   putChanges,
   registerDevice,
-  startTestServer,
-  type TestServer,
 } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { HOUR_MS } from '../../platform/clock';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 const scenarioArbitrary = fc.record({
   timeZone: fc.constantFrom(

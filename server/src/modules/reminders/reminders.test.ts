@@ -1,5 +1,5 @@
 import { addDays } from '@vigenta/core';
-import { beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   collectNotices,
   createDriver,
@@ -8,20 +8,14 @@ import {
   putChanges,
   putDocument,
   registerDevice,
-  startTestServer,
-  type TestServer,
   type TestUser,
 } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { mailJob } from '../../platform/mail/outbox';
 
 const EXPIRY_DATE = '2027-07-20';
 let driver: TestUser;
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 beforeEach(async () => {
   setClock(-100);

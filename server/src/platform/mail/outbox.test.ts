@@ -1,14 +1,10 @@
-import { beforeAll, expect, it, vi } from 'vitest';
-import { createEmail, startTestServer, type TestServer } from '../../../../test/support';
+import { expect, it, vi } from 'vitest';
+import { createEmail } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { MINUTE_MS } from '../clock';
 import { enqueueMail, mailJob } from './outbox';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.stop;
-});
+const server = setUpSuiteServer();
 
 function enqueueTestMail(recipient: string) {
   const mail = {
