@@ -8,7 +8,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { ThemeProvider } from 'styled-components/native';
 import { LaunchView } from './components/brand/LaunchView';
 import { ErrorBoundary } from './components/states/ErrorBoundary';
-import { ServicesProvider } from './hooks/useServices';
+import { ServicesProvider, useServices } from './hooks/useServices';
 import { useAppSelector, useLanguage } from './hooks/useStore';
 import { i18n } from './i18n/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -38,6 +38,7 @@ export function App({ services }: { services: Services }): ReactElement {
 }
 
 function ThemedApp({ isRehydrated }: { isRehydrated: boolean }): ReactElement {
+  const { systemAppearance } = useServices();
   const systemScheme = useColorScheme();
   const appearance = useAppSelector((state) => state.settings.appearance);
   const language = useLanguage();
@@ -46,6 +47,10 @@ function ThemedApp({ isRehydrated }: { isRehydrated: boolean }): ReactElement {
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
   }, [language]);
+  useLayoutEffect(
+    () => systemAppearance.setColorScheme(appearance),
+    [systemAppearance, appearance],
+  );
 
   return (
     <ThemeProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>

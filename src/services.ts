@@ -5,7 +5,15 @@ import type { LocalNotifications, PushGateway } from './device/notifications';
 import type { Permissions } from './device/permissions';
 import type { Pickers } from './device/pickers';
 import type { FileStorage, KeyValueStorage, TemporaryFiles } from './device/storage';
-import type { AppLifecycle, Clock, Haptics, Locale, Network, Sharing } from './device/system';
+import type {
+  AppLifecycle,
+  Clock,
+  Haptics,
+  Locale,
+  Network,
+  Sharing,
+  SystemAppearance,
+} from './device/system';
 import type { NativeViews } from './device/views';
 
 /** Everything that `<App>` needs from the device and the server. The entry point supplies it. */
@@ -26,5 +34,6 @@ export interface Services {
   lifecycle: AppLifecycle;
   haptics: Haptics;
   sharing: Sharing;
+  systemAppearance: SystemAppearance;
   views: NativeViews;
 }

@@ -39,6 +39,7 @@ type SendRequest = <T>(request: MemoryRequest, handleRequest: () => T) => Promis
 
 interface SessionHolder {
   setSession(session: MemorySession | null): void;
+  resumeSession(userId: string): void;
   /** Throws `unauthorized` without a valid session. */
   getUser(): User;
   onExpired(listener: () => void): Unsubscribe;
@@ -52,6 +53,9 @@ function createSessionHolder(server: MemoryServer): SessionHolder {
     setSession(session) {
       currentSession = session;
       isSignedOut = session === null;
+    },
+    resumeSession(userId) {
+      if (currentSession?.user.id !== userId) currentSession = null;
     },
     getUser() {
       if (currentSession !== null && server.accounts.isSessionValid(currentSession)) {
@@ -100,6 +104,7 @@ function createAccountsApi(
       sendRequest({ method: 'signIn', target: request.email }, () =>
         startSession(server.accounts.signIn(parseRequest(signInRequestSchema, request))),
       ),
+    resumeSession: sessionHolder.resumeSession,
     signOut: async () => sessionHolder.setSession(null),
     deleteAccount: () =>
       sendRequest({ method: 'deleteAccount' }, () => {

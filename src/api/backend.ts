@@ -55,6 +55,8 @@ export interface AccountsApi {
   requestPasswordReset(request: OtpRequest): Promise<void>;
   verifyOtp(request: OtpVerifyRequest): Promise<User>;
   signIn(request: SignInRequest): Promise<User>;
+  /** Names the account whose data the app has opened. Stored tokens of another account count as expired. */
+  resumeSession(userId: string): void;
   /** Succeeds offline: it removes the local tokens, and revokes the session when the server is reachable. */
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;

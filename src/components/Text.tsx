@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { ColorName } from '../theme/colors';
-import { TYPOGRAPHY, type TextVariant } from '../theme/typography';
+import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '../theme/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -25,5 +25,11 @@ export function Text({
     flexShrink: 1,
     maxWidth: '100%',
   } as const;
-  return <NativeText {...props} style={[TYPOGRAPHY[variant], baseStyle, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[TYPOGRAPHY[variant], baseStyle, style]}
+    />
+  );
 }

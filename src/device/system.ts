@@ -28,6 +28,11 @@ export interface Haptics {
   triggerFeedback(kind: 'light' | 'success' | 'error'): void;
 }
 
+export interface SystemAppearance {
+  /** Makes the keyboard and the system's dialogs follow the app's appearance setting. */
+  setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
+}
+
 export interface Sharing {
   shareText(text: string): Promise<void>;
 }

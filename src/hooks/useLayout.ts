@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from '../theme/typography';
 
 const NARROW_WIDTH = 350;
 const LARGE_TEXT_WIDTH = 290;
@@ -13,7 +14,9 @@ interface Layout {
 }
 
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale: systemFontScale } = useWindowDimensions();
+  // Smaller text keeps the default layout.
+  const fontScale = Math.min(Math.max(systemFontScale, 1), MAX_FONT_SCALE);
   const scaledWidth = width / fontScale;
   return {
     windowWidth: width,

@@ -4,6 +4,9 @@ const SEMI_BOLD = 'PlusJakartaSans-SemiBold';
 const BOLD = 'PlusJakartaSans-Bold';
 const EXTRA_BOLD = 'PlusJakartaSans-ExtraBold';
 
+/** The layouts hold up to 200%, Android's maximum. iOS offers larger sizes. */
+export const MAX_FONT_SCALE = 2;
+
 export const TYPOGRAPHY = {
   pageTitle: { fontFamily: EXTRA_BOLD, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   figure: { fontFamily: EXTRA_BOLD, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },

@@ -15,6 +15,8 @@ export interface DriverData {
 }
 
 export async function openDriverData(services: Services, accountId: string): Promise<DriverData> {
+  // After a failed write, the persisted store can name an earlier account than the keystore does.
+  services.backend.accounts.resumeSession(accountId);
   const draftStore = await openDraftStore(services.keyValueStorage, accountId);
   const wallet = await openWallet({
     ...services,

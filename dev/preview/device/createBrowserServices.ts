@@ -44,6 +44,12 @@ export async function createBrowserServices(): Promise<Services> {
     lifecycle,
     haptics: { triggerFeedback: () => undefined },
     sharing: { shareText: async (text) => void window.prompt('Share', text) },
+    systemAppearance: {
+      setColorScheme(colorScheme) {
+        document.documentElement.style.colorScheme =
+          colorScheme === 'system' ? 'light dark' : colorScheme;
+      },
+    },
     views: { CameraView, DatePicker, PdfView },
   };
 }

@@ -11,14 +11,14 @@ export function createAccountsApi(client: HttpClient, sessionStore: SessionStore
   }
 
   async function requestSession(url: string, data: object): Promise<User> {
-    const { user, ...tokens } = await client.requestJson(sessionSchema, {
+    const session = await client.requestJson(sessionSchema, {
       method: 'POST',
       url,
       data,
       isPublic: true,
     });
-    await sessionStore.startSession(tokens);
-    return user;
+    await sessionStore.startSession(session);
+    return session.user;
   }
 
   async function revokeSession(refreshToken: string): Promise<void> {
@@ -45,6 +45,7 @@ export function createAccountsApi(client: HttpClient, sessionStore: SessionStore
     requestPasswordReset: (request) => requestCode('/auth/password-reset', request),
     verifyOtp: (request) => requestSession('/auth/otp/verify', request),
     signIn: (request) => requestSession('/auth/sign-in', request),
+    resumeSession: sessionStore.resumeSession,
     async signOut() {
       const tokens = await sessionStore.endSession();
       if (tokens !== null) await revokeSession(tokens.refreshToken);

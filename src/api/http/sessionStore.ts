@@ -1,4 +1,4 @@
-import type { Session } from '@vigenta/core';
+import type { Session, User } from '@vigenta/core';
 import { Mutex } from 'async-mutex';
 import type { Keystore } from '../../device/storage';
 import { createEmitter, type Unsubscribe } from '../../device/subscription';
@@ -6,7 +6,9 @@ import { ApiError } from '../apiError';
 
 const FORMAT_VERSION = 1;
 
-export type Tokens = Pick<Session, 'accessToken' | 'refreshToken'>;
+export interface Tokens extends Pick<Session, 'accessToken' | 'refreshToken'> {
+  user: Pick<User, 'id'>;
+}
 
 /**
  * Holds both tokens in one keystore entry. The generation changes whenever a session starts or
@@ -20,6 +22,7 @@ export interface SessionStore {
   replaceTokens(generation: number, tokens: Tokens): Promise<void>;
   expireSession(generation: number): Promise<void>;
   startSession(tokens: Tokens): Promise<void>;
+  resumeSession(userId: string): void;
   /** Resolves to the removed tokens. Does not notify `onExpired` listeners. */
   endSession(): Promise<Tokens | null>;
   onExpired(listener: () => void): Unsubscribe;
@@ -31,6 +34,7 @@ export function createSessionStore(keystore: Keystore): SessionStore {
   let currentGeneration = 0;
   let cachedTokens: Tokens | null = null;
   let isSignedOut = false;
+  let expectedUserId: string | null = null;
 
   /** A keystore failure is temporary, so it is reported with a code that callers retry. */
   async function accessKeystore<T>(task: () => Promise<T>): Promise<T> {
@@ -56,8 +60,8 @@ export function createSessionStore(keystore: Keystore): SessionStore {
     return cachedTokens;
   }
 
-  async function writeTokens({ accessToken, refreshToken }: Tokens): Promise<void> {
-    const tokens = { accessToken, refreshToken };
+  async function writeTokens({ accessToken, refreshToken, user }: Tokens): Promise<void> {
+    const tokens = { accessToken, refreshToken, user: { id: user.id } };
     await keystore.writeSecret(JSON.stringify({ formatVersion: FORMAT_VERSION, ...tokens }));
     cachedTokens = tokens;
   }
@@ -75,9 +79,10 @@ export function createSessionStore(keystore: Keystore): SessionStore {
       accessKeystore(async () => {
         assertGeneration(generation);
         const tokens = await readTokens();
-        if (tokens !== null) return tokens;
+        const isExpectedUser = expectedUserId === null || expectedUserId === tokens?.user.id;
+        if (tokens !== null && isExpectedUser) return tokens;
         if (!isSignedOut) expiryEmitter.emit();
-        throw new ApiError('unauthorized', 'The keystore holds no tokens');
+        throw new ApiError('unauthorized', 'The keystore holds no tokens of this account');
       }),
     replaceTokens: (generation, tokens) =>
       accessKeystore(async () => {
@@ -95,7 +100,11 @@ export function createSessionStore(keystore: Keystore): SessionStore {
         await writeTokens(tokens);
         currentGeneration += 1;
         isSignedOut = false;
+        expectedUserId = tokens.user.id;
       }),
+    resumeSession(userId) {
+      expectedUserId = userId;
+    },
     endSession: () =>
       accessKeystore(async () => {
         // An entry that can no longer be decrypted must not prevent sign-out.

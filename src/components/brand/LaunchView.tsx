@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StatusBar } from 'react-native';
 import styled from 'styled-components/native';
 import { CenteredFill } from '../Flex';
 import { BrandMark } from './BrandMark';
@@ -7,6 +8,7 @@ import { BrandMark } from './BrandMark';
 export function LaunchView(): ReactElement {
   return (
     <Background>
+      <StatusBar barStyle="light-content" />
       <BrandMark size={96} />
     </Background>
   );

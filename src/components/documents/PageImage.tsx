@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { useServices } from '../../hooks/useServices';
 import { CARD_ASPECT_RATIO } from '../../uploads/intake/imageGeometry';
 import type { Page } from '../../uploads/walletTypes';
+import { FillImage } from '../FillImage';
 import { CenteredFill } from '../Flex';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -11,7 +11,6 @@ import { Text } from '../Text';
 interface PageImageProps {
   page: (Page & { isStored?: boolean }) | undefined;
   resizeMode?: 'cover' | 'contain';
-  /** Keeps every pixel for zooming. Otherwise Android decodes the image at the size shown. */
   isZoomable?: boolean;
 }
 
@@ -42,12 +41,10 @@ export function PageImage({
     );
   }
   return (
-    <Image
-      source={{ uri: fileStorage.getUri(page.fileName) }}
+    <FillImage
+      uri={fileStorage.getUri(page.fileName)}
       resizeMode={resizeMode}
-      resizeMethod={isZoomable ? 'none' : 'resize'}
-      accessibilityIgnoresInvertColors
-      style={StyleSheet.absoluteFill}
+      isZoomable={isZoomable}
     />
   );
 }

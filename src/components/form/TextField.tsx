@@ -3,7 +3,7 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import type { TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { ColorName } from '../../theme/colors';
-import { TYPOGRAPHY } from '../../theme/typography';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../theme/typography';
 import { Column, Row, SpaceBetweenRow } from '../Flex';
 import { Text } from '../Text';
 import { FieldMessage } from './FieldMessage';
@@ -35,7 +35,7 @@ export function TextField<Input extends FieldValues, Output>({
   onChangeText,
   ...inputProps
 }: TextFieldProps<Input, Output>): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
 
@@ -67,7 +67,10 @@ export function TextField<Input extends FieldValues, Output>({
       >
         <Input
           autoCorrect={false}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // iOS scrolls a multiline input above the keyboard only when the input itself does not scroll.
+          scrollEnabled={inputProps.multiline ? false : undefined}
+
           placeholderTextColor={colors.muted}
           {...inputProps}
           ref={field.ref}

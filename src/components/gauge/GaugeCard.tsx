@@ -8,7 +8,6 @@ import { Row } from '../Flex';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { SegmentedRing, type RingSegment } from './SegmentedRing';
-import { useFillAnimation } from './useFillAnimation';
 
 const CARD_PADDING = 20;
 const RING_SIZE = 144;
@@ -67,17 +66,13 @@ export function GaugeCard({
 
 function GaugeRing({ segments, ratio, caption }: GaugeRingProps): ReactElement {
   const { windowWidth, fontScale } = useLayout();
-  const fillFraction = useFillAnimation();
-  const size = Math.min(
-    RING_SIZE * Math.max(1, fontScale),
-    windowWidth - 2 * GUTTER - CARD_PADDING,
-  );
+  const size = Math.min(RING_SIZE * fontScale, windowWidth - 2 * GUTTER - CARD_PADDING);
   return (
     <SegmentedRing
       size={size}
       strokeWidth={11}
       segments={segments}
-      fillFraction={fillFraction}
+      isAnimated
       accessibilityLabel={`${ratio} ${caption}`}
     >
       <Text

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { ColorName } from '../../theme/colors';
 import { CenteredFill } from '../Flex';
+import { AnimatedArc, Arc } from './Arc';
 
 export interface RingSegment {
   /** The segment's share of the ring, relative to the other segments. */
@@ -16,8 +17,7 @@ interface SegmentedRingProps {
   size: number;
   strokeWidth: number;
   segments: RingSegment[];
-  /** The drawn fraction of each segment. */
-  fillFraction?: number;
+  isAnimated?: boolean;
   accessibilityLabel: string;
   children: ReactNode;
 }
@@ -30,11 +30,12 @@ export function SegmentedRing({
   size,
   strokeWidth,
   segments,
-  fillFraction = 1,
+  isAnimated = false,
   accessibilityLabel,
   children,
 }: SegmentedRingProps): ReactElement {
   const { colors } = useTheme();
+  const SegmentArc = isAnimated ? AnimatedArc : Arc;
   const center = size / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
@@ -49,7 +50,7 @@ export function SegmentedRing({
             sumWeights(segments.slice(0, index)) * lengthPerWeight + (index + 0.5) * gapLength;
           const startDegrees = (startLength / circumference) * 360 - 90;
           return (
-            <Circle
+            <SegmentArc
               key={index}
               cx={center}
               cy={center}
@@ -58,7 +59,8 @@ export function SegmentedRing({
               stroke={colors[color]}
               strokeWidth={isThin ? strokeWidth * THIN_STROKE_FRACTION : strokeWidth}
               strokeLinecap="round"
-              strokeDasharray={[weight * lengthPerWeight * fillFraction, circumference]}
+              arcLength={weight * lengthPerWeight}
+              circumference={circumference}
               transform={`rotate(${startDegrees} ${center} ${center})`}
             />
           );

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { GUTTER } from '../../theme/theme';
 import { ScreenFrame } from './ScreenFrame';
@@ -9,6 +10,9 @@ import { ScreenHeader } from './ScreenHeader';
 
 const CONTENT_GAP = 12;
 const CONTENT_BOTTOM_PADDING = 24;
+
+/** An iOS number pad has no key that closes it. */
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'ios' ? 'on-drag' : 'none';
 
 /** The padding of a screen without a header. Virtualized lists apply it themselves. */
 export const ROOT_CONTENT_STYLE = {
@@ -36,16 +40,18 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   const isPushed = title !== undefined;
   const pushedContentStyle = {
     paddingTop: 4,
-    paddingBottom: CONTENT_BOTTOM_PADDING + (footer ? 0 : insets.bottom),
+    paddingBottom: CONTENT_BOTTOM_PADDING + (footer ? 0 : bottomInset),
   };
   return (
     <ScreenFrame>
       {isPushed && <ScreenHeader title={title} action={headerAction} />}
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         refreshControl={refreshControl}
         contentContainerStyle={[
           ROOT_CONTENT_STYLE,
@@ -56,9 +62,7 @@ export function Screen({
         {children}
       </ScrollView>
       {footer ? (
-        <Footer style={{ paddingBottom: Math.max(insets.bottom, CONTENT_GAP) + 4 }}>
-          {footer}
-        </Footer>
+        <Footer style={{ paddingBottom: Math.max(bottomInset, CONTENT_GAP) + 4 }}>{footer}</Footer>
       ) : null}
     </ScreenFrame>
   );

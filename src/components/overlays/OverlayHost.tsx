@@ -3,9 +3,11 @@ import { BackHandler, Keyboard, Platform } from 'react-native';
 import { createRequiredContext } from '../../hooks/createRequiredContext';
 import { AbsoluteFill, FlexColumn } from '../Flex';
 
+type RenderOverlay<T> = (close: (value: T | null) => void) => ReactNode;
+
 interface Overlays {
-  /** Resolves to the value passed to `close`, or to null on the hardware back button. */
-  showOverlay<T>(render: (close: (value: T | null) => void) => ReactNode): Promise<T | null>;
+  /** Resolves to the value passed to `close`, or to null when hardware back dismisses the overlay. */
+  showOverlay<T>(render: RenderOverlay<T>, options?: { isDismissible: boolean }): Promise<T | null>;
 }
 
 interface OverlayEntry {
@@ -28,14 +30,17 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 
   const overlays = useMemo<Overlays>(
     () => ({
-      showOverlay: <T,>(render: (close: (value: T | null) => void) => ReactNode) =>
+      showOverlay: <T,>(render: RenderOverlay<T>, { isDismissible } = { isDismissible: true }) =>
         new Promise<T | null>((resolve) => {
           const id = nextIdRef.current++;
           function close(value: T | null): void {
             setEntries((current) => current.filter((entry) => entry.id !== id));
             resolve(value);
           }
-          const newEntry = { id, content: render(close), dismiss: () => close(null) };
+          function dismiss(): void {
+            if (isDismissible) close(null);
+          }
+          const newEntry = { id, content: render(close), dismiss };
           Keyboard.dismiss();
           setEntries((current) => [...current, newEntry]);
         }),

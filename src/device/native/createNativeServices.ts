@@ -20,6 +20,7 @@ import { PdfView } from './PdfView';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { sharing } from './sharing';
+import { systemAppearance } from './systemAppearance';
 import { temporaryFiles } from './temporaryFiles';
 
 export function createNativeServices(): Services {
@@ -58,6 +59,7 @@ export function createNativeServices(): Services {
     lifecycle,
     haptics,
     sharing,
+    systemAppearance,
     views: {
       CameraView,
       DatePicker: platform === 'ios' ? IosDatePicker : AndroidDatePicker,

@@ -14,21 +14,23 @@ export function ResendButton({ challenge }: { challenge: OtpChallenge }): ReactE
   const { t } = useTranslation();
   const sendOtp = useSendOtp();
   const { showSuccess, showError } = useFeedback();
-  const [secondsLeft, setSecondsLeft] = useState(RESEND_DELAY_SECONDS);
+  // Timers pause while the driver is in the mail app, so the countdown compares timestamps.
+  const [nowMs, setNowMs] = useState(Date.now);
+  const [sentAtMs, setSentAtMs] = useState(nowMs);
+  const secondsLeft = RESEND_DELAY_SECONDS - Math.round((nowMs - sentAtMs) / 1000);
 
   useEffect(() => {
-    if (secondsLeft === 0) return undefined;
-    const timer = setTimeout(() => setSecondsLeft(secondsLeft - 1), 1000);
-    return () => clearTimeout(timer);
-  }, [secondsLeft]);
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
 
   async function resendOtp(): Promise<void> {
-    setSecondsLeft(RESEND_DELAY_SECONDS);
+    setSentAtMs(nowMs);
     try {
       await sendOtp(challenge);
       showSuccess(t('auth.otp.resent'));
     } catch (error) {
-      setSecondsLeft(0);
+      setSentAtMs(0);
       showError(error);
     }
   }

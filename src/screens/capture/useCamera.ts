@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { Point } from '../../device/images';
+import { StorageFullError } from '../../device/storage';
 import type {
   CameraCapabilities,
   CameraFailure,
@@ -48,10 +49,15 @@ export function useCamera(guideAspectRatio?: number): CameraSession {
     void requestPermission();
   }, [requestPermission]);
 
+  function handleCaptureError(error: unknown): void {
+    if (error instanceof StorageFullError) showError(error);
+    else setFailure('camera_error');
+  }
+
   async function capturePhoto(): Promise<void> {
     haptics.triggerFeedback('light');
     setIsCapturing(true);
-    const uri = await cameraRef.current?.takePhoto().catch(() => setFailure('camera_error'));
+    const uri = await cameraRef.current?.takePhoto().catch(handleCaptureError);
     if (uri) await intake.importCameraPhoto(uri, guideAspectRatio).then(setPhoto, showError);
     setIsCapturing(false);
   }

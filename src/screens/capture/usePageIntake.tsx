@@ -18,7 +18,8 @@ export function usePageIntake(): PageIntake {
       createPageIntake({
         ...services,
         accountId,
-        findPdfFailure: (uri) => showOverlay((close) => <PdfProbe uri={uri} onResult={close} />),
+        findPdfFailure: (uri) =>
+          showOverlay((close) => <PdfProbe uri={uri} onResult={close} />, { isDismissible: false }),
       }),
     [services, accountId, showOverlay],
   );

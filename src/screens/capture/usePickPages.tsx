@@ -30,14 +30,17 @@ export function usePickPages(): PickPages {
   const intake = usePageIntake();
 
   function showProgressDuring(task: Promise<unknown>): void {
-    void showOverlay((close) => {
-      void task.finally(() => close(null));
-      return (
-        <Dialog title={t('capture.preparing')}>
-          <Spinner />
-        </Dialog>
-      );
-    });
+    void showOverlay(
+      (close) => {
+        void task.finally(() => close(null));
+        return (
+          <Dialog title={t('capture.preparing')}>
+            <Spinner />
+          </Dialog>
+        );
+      },
+      { isDismissible: false },
+    );
   }
 
   /** A refused file does not stop the files after it. Resolves to the error messages. */

@@ -1,31 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
 import type { ImageRequest } from '../../api/backend';
+import { FillImage } from '../../components/FillImage';
 import { CenteredFill } from '../../components/Flex';
 import { Icon } from '../../components/Icon';
 import { Spinner } from '../../components/Spinner';
 import { useGetImageDataUriQuery } from '../../store/reviewApi';
 
-/** Fills its parent with a driver's image, which is held only in memory. */
-export function RemoteImage({
-  request,
-  resizeMode,
-}: {
+interface RemoteImageProps {
   request: ImageRequest;
   resizeMode: 'cover' | 'contain';
-}): ReactElement {
+  isZoomable?: boolean;
+}
+
+/** Fills its parent with a driver's image, which is held only in memory. */
+export function RemoteImage({ request, ...imageProps }: RemoteImageProps): ReactElement {
   const { t } = useTranslation();
   const { currentData: dataUri, isError } = useGetImageDataUriQuery(request);
   if (dataUri !== undefined) {
-    return (
-      <Image
-        source={{ uri: dataUri }}
-        resizeMode={resizeMode}
-        accessibilityIgnoresInvertColors
-        style={StyleSheet.absoluteFill}
-      />
-    );
+    return <FillImage uri={dataUri} {...imageProps} />;
   }
   if (!isError)
     return (

@@ -10,7 +10,7 @@ export function ReviewViewerScreen({ route }: ScreenProps<'ReviewViewer'>): Reac
       title={title}
       pages={images}
       initialIndex={initialIndex}
-      renderPage={(request) => <RemoteImage request={request} resizeMode="contain" />}
+      renderPage={(request) => <RemoteImage request={request} resizeMode="contain" isZoomable />}
     />
   );
 }

@@ -5,7 +5,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { TYPOGRAPHY } from '../../../theme/typography';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../../theme/typography';
 
 const DEBOUNCE_MS = 250;
 
@@ -33,6 +33,7 @@ export function SearchField({
         placeholder={label}
         placeholderTextColor={colors.muted}
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         enterKeyHint="search"
         maxLength={MAX_NAME_LENGTH}
         value={text}
