@@ -1,6 +1,6 @@
 // The browser preview imports this module, so it imports nothing from the server.
 
-export interface TestLogin {
+interface TestLogin {
   label: string;
   email: string;
   password: string;

@@ -7,7 +7,7 @@ import { SMTPServer } from 'smtp-server';
 const WAIT_TIMEOUT_MS = 30_000;
 const CODE_PATTERN = new RegExp(`^\\d{${OTP_LENGTH}}$`, 'm');
 
-export interface MailMessage {
+interface MailMessage {
   to: string;
   subject: string;
   text: string;

@@ -4,7 +4,7 @@ import type { Context } from './platform/context';
 import { startListener } from './platform/http/listener';
 import { startJobRunner, type Job } from './platform/jobs';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Finishes the requests and jobs in flight, then closes the context. */
   stop(): Promise<void>;

@@ -1,5 +1,3 @@
-export type TestResponse = Awaited<ReturnType<typeof sendRequest>>;
-
 /** `route` is a method and a path, such as `GET /documents`. A `body` is sent as JSON unless it is a form. */
 export async function sendRequest(
   baseUrl: string,

@@ -7,8 +7,6 @@ import { LOCAL_SETTINGS } from '../../dev/server/localSettings';
 import { startMailbox } from '../../dev/server/mailbox';
 import type { Settings } from '../../server/src/platform/settings';
 
-export type TestEnvironment = Awaited<ReturnType<typeof createTestEnvironment>>;
-
 /** Creates an empty database, a file directory and a mailbox, and the settings that name them. */
 export async function createTestEnvironment() {
   const databaseName = `vigenta_test_${randomBytes(6).toString('hex')}`;

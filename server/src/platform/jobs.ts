@@ -21,7 +21,7 @@ export interface Job {
   run(context: Context): Promise<void>;
 }
 
-export interface JobRunner {
+interface JobRunner {
   stop(): Promise<void>;
 }
 

@@ -3,7 +3,7 @@ import type { EntityManager } from 'typeorm';
 
 type DistributiveOmit<T, K extends keyof T> = T extends unknown ? Omit<T, K> : never;
 
-export type NoticePayload = DistributiveOmit<Notice, 'id' | 'createdAt'>;
+type NoticePayload = DistributiveOmit<Notice, 'id' | 'createdAt'>;
 
 export interface PushMessage {
   userId: string;

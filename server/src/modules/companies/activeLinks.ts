@@ -6,7 +6,7 @@ import { markFilesDeleted } from '../files/deletion';
 import { LINK_COLLAPSE_KEY } from '../notifications/collapseKeys';
 import { CompanyLinkEntity, CompanyMemberEntity, type CompanyLinkRow } from './entities';
 
-export type ActiveLinkRow = CompanyLinkRow & { status: ActiveLinkStatus; selfieFileId: string };
+type ActiveLinkRow = CompanyLinkRow & { status: ActiveLinkStatus; selfieFileId: string };
 
 export async function findActiveLink(
   manager: EntityManager,

@@ -18,7 +18,7 @@ const limitDecoding = pLimit(3);
 const limitReencoding = pLimit(1);
 
 function openImage(filePath: string): Sharp {
-  // The default level, `warning`, refuses photos from some Samsung phones that every viewer opens.
+  // The default level, `warning`, is reported to refuse valid photos from some Samsung phones.
   return sharp(filePath, { failOn: 'error', limitInputPixels: MAX_PIXEL_COUNT });
 }
 

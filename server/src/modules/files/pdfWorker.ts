@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 
-export type PdfInspection = { pageCount: number } | { failure: 'password_required' | 'damaged' };
+type PdfInspection = { pageCount: number } | { failure: 'password_required' | 'damaged' };
 
 interface PageRequest {
   filePath: string;

@@ -3,7 +3,7 @@ import { EntitySchema } from 'typeorm';
 import { defineForeignKey } from '../../platform/database/columns';
 
 /** One row for each current document, so that the job reads only the documents that are due. */
-export interface ReminderScheduleRow {
+interface ReminderScheduleRow {
   documentId: string;
   /** When the job next evaluates the document. Null when no reminder remains. */
   checkAt: Date | null;

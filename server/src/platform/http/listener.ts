@@ -14,7 +14,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const SHUTDOWN_POLL_INTERVAL_MS = 50;
 
-export interface Listener {
+interface Listener {
   url: string;
   /** Refuses new connections, and resolves when the requests in flight have finished. */
   close(): Promise<void>;
