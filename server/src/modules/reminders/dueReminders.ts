@@ -4,6 +4,7 @@ import {
   REMINDER_HOUR,
   type DocumentType,
   type IsoDate,
+  type ReminderTarget,
 } from '@vigenta/core';
 import { LessThanOrEqual, type EntityManager } from 'typeorm';
 import type { Context } from '../../platform/context';
@@ -25,12 +26,13 @@ interface ScheduledDocument {
   timeZone: string;
 }
 
-interface Evaluation extends ScheduledDocument {
+interface Timing {
   /** The reminder that is due now, which may have been sent already. */
   leadDay: number | null;
   nextCheckAt: Date | null;
 }
 
+type Evaluation = ScheduledDocument & Timing;
 type DueReminder = Evaluation & { leadDay: number };
 
 const SELECT_DOCUMENTS_SQL = `
@@ -54,18 +56,33 @@ const UPDATE_SCHEDULES_SQL = `
   FROM unnest($1::uuid[], $2::timestamptz[]) AS next(document_id, check_at)
   WHERE schedule.document_id = next.document_id`;
 
-function evaluateDocument(document: ScheduledDocument, now: Date): Evaluation {
-  const { expiryDate, expirySetAt, leadDays, timeZone } = document;
-  const target = { expiryDate, expirySetDate: getZonedDate(expirySetAt, timeZone) };
+function computeTiming(
+  target: ReminderTarget,
+  { leadDays, timeZone }: ScheduledDocument,
+  now: Date,
+): Timing {
   // `leadDays` is stored in descending order, so the reminders are chronological.
   const reminders = listReminderDates(target, leadDays, getZonedDate(now, timeZone)).map(
     ({ leadDay, date }) => ({ leadDay, dueAt: getZonedInstant(date, REMINDER_HOUR, timeZone) }),
   );
   return {
-    ...document,
     leadDay: reminders.find(({ dueAt }) => dueAt <= now)?.leadDay ?? null,
     nextCheckAt: reminders.find(({ dueAt }) => dueAt > now)?.dueAt ?? null,
   };
+}
+
+/** The documents due on one day share a few expiry dates, so each timing is computed once. */
+function evaluateDocuments(documents: ScheduledDocument[], now: Date): Evaluation[] {
+  const timingCache = new Map<string, Timing>();
+  return documents.map((document) => {
+    const { expiryDate, expirySetAt, leadDays, timeZone } = document;
+    const target = { expiryDate, expirySetDate: getZonedDate(expirySetAt, timeZone) };
+    const wasSetAfterExpiry = target.expirySetDate > expiryDate;
+    const cacheKey = JSON.stringify([expiryDate, wasSetAfterExpiry, leadDays, timeZone]);
+    const timing = timingCache.get(cacheKey) ?? computeTiming(target, document, now);
+    timingCache.set(cacheKey, timing);
+    return { ...document, ...timing };
+  });
 }
 
 function toPushMessage(reminder: DueReminder): PushMessage {
@@ -105,7 +122,7 @@ async function processNextBatch(context: Context, manager: EntityManager): Promi
 
   const documentIds = schedules.map(({ documentId }) => documentId);
   const documents = await manager.query<ScheduledDocument[]>(SELECT_DOCUMENTS_SQL, [documentIds]);
-  const evaluations = documents.map((document) => evaluateDocument(document, now));
+  const evaluations = evaluateDocuments(documents, now);
   const dueReminders = evaluations.filter((item): item is DueReminder => item.leadDay !== null);
   await sendUnloggedReminders(context, manager, dueReminders);
 
