@@ -29,7 +29,8 @@ export function isIsoDate(text: string): boolean {
 
 /** Calendar dates are handled in UTC, where every day has 24 hours. */
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return moment.utc(date).add(dayCount, 'days').format(ISO_DATE_FORMAT);
+  // `Date.parse` is many times faster than moment's parser, and this runs for every reminder.
+  return moment.utc(Date.parse(date)).add(dayCount, 'days').format(ISO_DATE_FORMAT);
 }
 
 export function addMonths(date: IsoDate, monthCount: number): IsoDate {
@@ -38,7 +39,7 @@ export function addMonths(date: IsoDate, monthCount: number): IsoDate {
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return moment.utc(Date.parse(endDate)).diff(Date.parse(startDate), 'days');
+  return moment.duration(Date.parse(endDate) - Date.parse(startDate)).asDays();
 }
 
 /** Returns the date at `instant` in the runtime's time zone, which on a phone is the driver's. */

@@ -20,36 +20,45 @@ export type ReminderDocument = Pick<
   'id' | 'type' | 'expiryDate' | 'expirySetAt' | 'isCurrent'
 >;
 
-export interface PlannedReminder {
+interface DatedReminder {
   key: string;
   documentId: string;
   documentType: DocumentType;
   expiryDate: IsoDate;
+  date: IsoDate;
+}
+
+interface PlannedReminder extends DatedReminder {
   /** Epoch milliseconds. */
   triggerAt: number;
   isOverdue: boolean;
 }
 
-function planDocumentReminders(
+function listDocumentReminders(
   document: ReminderDocument,
   leadDays: readonly number[],
-  now: Date,
-): PlannedReminder[] {
+  today: IsoDate,
+): DatedReminder[] {
   const { expiryDate } = document;
   if (!document.isCurrent || expiryDate === null) return [];
   const target = { expiryDate, expirySetDate: getLocalDate(new Date(document.expirySetAt)) };
-  return listReminderDates(target, leadDays, getLocalDate(now)).map(({ leadDay, date }) => {
-    const dueAt = moment(date).hour(REMINDER_HOUR).valueOf();
-    const isOverdue = dueAt <= now.getTime();
-    return {
-      key: getReminderKey(document.id, expiryDate, leadDay),
-      documentId: document.id,
-      documentType: document.type,
-      expiryDate,
-      triggerAt: isOverdue ? now.getTime() + OVERDUE_DELAY_MS : dueAt,
-      isOverdue,
-    };
-  });
+  return listReminderDates(target, leadDays, today).map(({ leadDay, date }) => ({
+    key: getReminderKey(document.id, expiryDate, leadDay),
+    documentId: document.id,
+    documentType: document.type,
+    expiryDate,
+    date,
+  }));
+}
+
+function addTriggerTime(reminder: DatedReminder, now: Date): PlannedReminder {
+  const dueAt = moment(reminder.date).hour(REMINDER_HOUR).valueOf();
+  const isOverdue = dueAt <= now.getTime();
+  return {
+    ...reminder,
+    isOverdue,
+    triggerAt: isOverdue ? now.getTime() + OVERDUE_DELAY_MS : dueAt,
+  };
 }
 
 /** Returns the nearest reminders that are not in `shownKeys`, soonest first, in the phone's time zone. */
@@ -59,9 +68,12 @@ export function planReminders(
   now: Date,
   shownKeys: readonly string[] = [],
 ): PlannedReminder[] {
+  const today = getLocalDate(now);
+  const shownKeySet = new Set(shownKeys);
   return documents
-    .flatMap((document) => planDocumentReminders(document, leadDays, now))
-    .filter(({ key }) => !shownKeys.includes(key))
-    .sort((first, second) => first.triggerAt - second.triggerAt)
-    .slice(0, MAX_SCHEDULED_REMINDERS);
+    .flatMap((document) => listDocumentReminders(document, leadDays, today))
+    .filter(({ key }) => !shownKeySet.has(key))
+    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
+    .slice(0, MAX_SCHEDULED_REMINDERS)
+    .map((reminder) => addTriggerTime(reminder, now));
 }

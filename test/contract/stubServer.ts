@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express, { type RequestHandler } from 'express';
@@ -7,11 +6,13 @@ import { signInHttpPhone } from './httpPhone';
 
 export type StubServer = Awaited<ReturnType<typeof startStubServer>>;
 
+export const STUB_USER_ID = '00000000-0000-4000-8000-000000000001';
+
 export function createSession(name: string) {
   return {
     accessToken: `${name}-access`,
     refreshToken: `${name}-refresh`,
-    user: { id: randomUUID(), email: 'driver@example.com', role: 'driver' },
+    user: { id: STUB_USER_ID, email: 'driver@example.com', role: 'driver' },
   };
 }
 

@@ -20,7 +20,7 @@ export function MailSection(): ReactElement {
   }, []);
 
   return (
-    <section>
+    <section className="mailbox">
       <h2>Mailbox</h2>
       {messages.length === 0 && <p>Sign-in codes and reminders arrive here.</p>}
       {messages

@@ -30,6 +30,10 @@ section {
   border-radius: 16px;
   background: #fff;
 }
+.mailbox {
+  overflow-y: auto;
+  max-height: 170px;
+}
 h2 {
   margin: 0;
   color: #5f6776;

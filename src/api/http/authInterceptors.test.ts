@@ -6,6 +6,7 @@ import {
   createSession,
   respondWithHtml,
   startStubServer,
+  STUB_USER_ID,
   type StubServer,
 } from '../../../test/contract/stubServer';
 
@@ -67,6 +68,7 @@ describe('after a 401', () => {
       formatVersion: 1,
       accessToken: 'refreshed-access',
       refreshToken: 'refreshed-refresh',
+      user: { id: STUB_USER_ID },
     });
   });
 

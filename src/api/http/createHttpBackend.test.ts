@@ -191,3 +191,17 @@ describe('review', () => {
     expect(await sharp(Buffer.from(base64, 'base64')).metadata()).toMatchObject({ format: 'jpeg' });
   });
 });
+
+describe('resumeSession', () => {
+  it('uses the stored tokens of the resumed account', async () => {
+    const restartedPhone = createHttpPhone(server.url, phone.keystore);
+    restartedPhone.accounts.resumeSession(driver.id);
+    expect(await restartedPhone.records.listDocuments()).toEqual([]);
+  });
+
+  it('refuses the stored tokens of another account', async () => {
+    const restartedPhone = createHttpPhone(server.url, phone.keystore);
+    restartedPhone.accounts.resumeSession(company.reviewer.id);
+    await expectErrorCode(restartedPhone.records.listDocuments(), 'unauthorized');
+  });
+});

@@ -1,4 +1,4 @@
-import { getLocalDate, getReminderText, type NotificationPrefs } from '@vigenta/core';
+import { getReminderText, type NotificationPrefs } from '@vigenta/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_ICONS } from '../../components/documents/documentIcons';
@@ -38,7 +38,7 @@ export function NextReminder({ prefs }: { prefs: NotificationPrefs }): ReactElem
       />
     );
   }
-  const date = getLocalDate(new Date(reminder.triggerAt));
+  const { date } = reminder;
   return (
     <ListRow
       title={getReminderText(reminder.documentType, reminder.expiryDate, date, language).title}
