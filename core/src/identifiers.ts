@@ -4,10 +4,15 @@ import { validate as validateNie } from 'stdnum/lib/cjs/es/nie.js';
 
 const DNI_PATTERN = /^\d{8}[A-Z]$/;
 const NIE_PATTERN = /^[XYZ]\d{7}[A-Z]$/;
+/** Zero-width and direction marks, which text copied from a chat or a web page can contain. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 
 /** Normalizes a national ID, tax ID or invite code. */
 export function normalizeIdentifier(text: string): string {
-  return text.toUpperCase().replace(/[\s.\u2010-\u2015-]/g, '');
+  return text
+    .toUpperCase()
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(/[\s.\u2010-\u2015-]/g, '');
 }
 
 export function hasSpanishIdFormat(identifier: string): boolean {
@@ -22,7 +27,7 @@ export function isValidSpanishId(identifier: string): boolean {
 
 /** Returns the number in E.164. A number without a country code is Spanish. */
 export function parsePhoneNumber(text: string): string | null {
-  const phoneNumber = parsePhoneNumberFromString(text, 'ES');
+  const phoneNumber = parsePhoneNumberFromString(text.replace(/\s/g, ' '), 'ES');
   return phoneNumber?.isPossible() ? phoneNumber.number : null;
 }
 

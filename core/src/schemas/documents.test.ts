@@ -26,6 +26,7 @@ it('normalizes typed fields', () => {
 
 it.each([
   ['type "other" without an expiry date', { type: 'other', expiryDate: '' }],
+  ['null for each optional field', { issueDate: null, categories: null, notes: null }],
   ['an expired document', { expiryDate: '2020-01-01' }],
   ['an emoji in the notes', { notes: 'Glovebox 🚚' }],
 ])('accepts %s', (_description, overrides) => {

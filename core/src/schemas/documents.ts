@@ -20,9 +20,9 @@ const categorySchema = z.pipe(
 );
 
 const categoriesSchema = z.pipe(
-  z.optional(z.array(categorySchema)),
-  z.transform((categories = []) =>
-    LICENCE_CATEGORIES.filter((category) => categories.includes(category)),
+  z.nullish(z.array(categorySchema)),
+  z.transform((categories) =>
+    LICENCE_CATEGORIES.filter((category) => categories?.includes(category)),
   ),
 );
 
