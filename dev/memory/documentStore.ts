@@ -23,6 +23,7 @@ function assertIsCurrent({ id, isCurrent }: DocumentRecord): void {
 
 export function createDocumentStore(fileStore: FileStore, clock: Clock): DocumentStore {
   const documentById = new Map<string, DocumentRecord>();
+  const deletedIds = new Set<string>();
 
   function getDocument(documentId: string): DocumentRecord {
     const document = documentById.get(documentId);
@@ -40,6 +41,7 @@ export function createDocumentStore(fileStore: FileStore, clock: Clock): Documen
     listDocuments: () => [...documentById.values()],
     addDocument({ id, fileIds, replacesId, ...fields }) {
       if (documentById.has(id)) return getDocument(id);
+      if (deletedIds.has(id)) throw new ApiError('not_found', `Document ${id} was deleted`);
       const replaced = replacesId ? getDocument(replacesId) : undefined;
       if (replaced !== undefined) assertIsCurrent(replaced);
       const now = clock.now().toISOString();
@@ -89,10 +91,12 @@ export function createDocumentStore(fileStore: FileStore, clock: Clock): Documen
       return document;
     },
     deleteDocument(documentId, scope) {
+      deletedIds.add(documentId);
       const document = getDocument(documentId);
       for (const { id } of scope === 'all' ? listVersions(document.chainId) : [document]) {
         fileStore.attachFiles(id, []);
         documentById.delete(id);
+        deletedIds.add(id);
       }
       const latestVersion = listVersions(document.chainId).at(-1);
       if (latestVersion !== undefined) latestVersion.isCurrent = true;

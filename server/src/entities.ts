@@ -4,7 +4,11 @@ import {
   CompanyLinkEntity,
   CompanyMemberEntity,
 } from './modules/companies/entities';
-import { DocumentEntity, DocumentReviewEntity } from './modules/documents/entities';
+import {
+  DocumentEntity,
+  DocumentReviewEntity,
+  DocumentTombstoneEntity,
+} from './modules/documents/entities';
 import { FileEntity } from './modules/files/entities';
 import {
   DeviceRegistrationEntity,
@@ -22,6 +26,7 @@ export const ENTITIES = [
   OneTimeCodeEntity,
   DriverProfileEntity,
   DocumentEntity,
+  DocumentTombstoneEntity,
   FileEntity,
   CompanyEntity,
   CompanyMemberEntity,

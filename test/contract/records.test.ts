@@ -238,13 +238,26 @@ describeContract((getImplementation) => {
       await expectErrorCode(phone.records.deleteDocument(renewalId, 'version'), 'not_found');
     });
 
-    it('allows the id to be added again', async () => {
-      await phone.records.deleteDocument(firstId, 'all');
+    it.each(['version', 'all'] as const)(
+      'with scope %s refuses a later add of the id',
+      async (scope) => {
+        await phone.records.deleteDocument(firstId, scope);
 
-      expect(await addDocument({ id: renewalId })).toMatchObject({
-        chainId: renewalId,
-        version: 1,
-      });
+        await expectErrorCode(addDocument({ id: firstId }), 'not_found');
+      },
+    );
+
+    it("with scope all refuses a later add of the chain's other ids", async () => {
+      await phone.records.deleteDocument(renewalId, 'all');
+
+      await expectErrorCode(addDocument({ id: firstId }), 'not_found');
+    });
+
+    it('refuses an add that arrives after its own deletion', async () => {
+      const id = randomUUID();
+      await expectErrorCode(phone.records.deleteDocument(id, 'version'), 'not_found');
+
+      await expectErrorCode(addDocument({ id }), 'not_found');
     });
   });
 

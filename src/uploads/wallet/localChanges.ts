@@ -89,16 +89,28 @@ export function enqueueCreate(
   return { ...state, queue: [...state.queue, create] };
 }
 
+/** Makes the queued renewal of `documentId`, if there is one, replace `replacesId` instead. */
+function reassignRenewal(
+  queue: Operation[],
+  documentId: string,
+  replacesId: string | null,
+): Operation[] {
+  return queue.map((operation) =>
+    operation.kind === 'create' && operation.replacesId === documentId
+      ? { ...operation, replacesId }
+      : operation,
+  );
+}
+
 /** Removes a document's saves. If one created it, its queued renewal inherits `replacesId`. */
 function removeSaves(queue: Operation[], documentId: string): Operation[] {
   const create = listSaves(queue, documentId).find((save) => save.kind === 'create');
-  return queue
-    .filter((operation) => !isSave(operation) || operation.documentId !== documentId)
-    .map((operation) =>
-      create !== undefined && operation.kind === 'create' && operation.replacesId === documentId
-        ? { ...operation, replacesId: create.replacesId }
-        : operation,
-    );
+  const otherOperations = queue.filter(
+    (operation) => !isSave(operation) || operation.documentId !== documentId,
+  );
+  return create === undefined
+    ? otherOperations
+    : reassignRenewal(otherOperations, documentId, create.replacesId);
 }
 
 function enqueueVersionDeletion(state: WalletState, documentId: string): WalletState {
@@ -157,8 +169,9 @@ function rebaseSave(state: WalletState, save: SaveOperation): SaveOperation {
   if (cachedDocument?.record.isCurrent) {
     return { ...save, kind: 'edit', baseRevision: cachedDocument.record.revision };
   }
-  // An archived version is read-only, so its edit becomes a new version with a new id.
-  const documentId = cachedDocument === undefined ? save.documentId : createUuid();
+  // The server accepts no new content under the id of an archived or a deleted version.
+  const needsNewId = cachedDocument !== undefined || save.failure?.code === 'deleted_remotely';
+  const documentId = needsNewId ? createUuid() : save.documentId;
   const records = state.cache.map(({ record }) => record);
   const replacesId = findLatestVersion(records, save.chainId)?.id ?? null;
   return { ...save, kind: 'create', documentId, replacesId };
@@ -169,7 +182,8 @@ export function resubmitFailedSave(state: WalletState, documentId: string): Wall
   if (failedSave === undefined) return state;
   const shouldRebase = isConflict(failedSave.failure) && state.hasServerList;
   const save = shouldRebase ? rebaseSave(state, failedSave) : failedSave;
-  return updateSave(state, failedSave.id, () => ({ ...save, failure: null }));
+  const queue = reassignRenewal(state.queue, documentId, save.documentId);
+  return updateSave({ ...state, queue }, failedSave.id, () => ({ ...save, failure: null }));
 }
 
 export function discardFailedSave(state: WalletState, documentId: string): WalletState {

@@ -40,6 +40,16 @@ export const DocumentEntity = new EntitySchema<DocumentRow>({
   indices: [{ columns: ['driverId'] }, { columns: ['chainId'], unique: true, where: 'is_current' }],
 });
 
+/** The id of a deleted document, kept so that a delayed or repeated add cannot recreate it. */
+export const DocumentTombstoneEntity = new EntitySchema<{ driverId: string; documentId: string }>({
+  name: 'DocumentTombstone',
+  tableName: 'document_tombstones',
+  columns: {
+    driverId: { ...defineForeignKey('User', 'CASCADE'), primary: true },
+    documentId: { type: 'uuid', primary: true },
+  },
+});
+
 interface DocumentReviewRow {
   id: string;
   documentId: string;

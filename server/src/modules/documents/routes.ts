@@ -52,7 +52,8 @@ export const documentRoutes = [
   defineRoute({
     method: 'delete',
     path: '/documents/:id',
-    summary: 'Delete one version or every version of a document, with the files',
+    summary:
+      'Delete one version or every version of a document, with the files. A deleted id cannot be added again',
     access: 'driver',
     params: idParamsSchema,
     query: deleteDocumentQuerySchema,

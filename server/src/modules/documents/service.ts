@@ -13,7 +13,12 @@ import { attachPages } from '../files/attachment';
 import { markFilesDeleted, purgeDeletedFiles } from '../files/deletion';
 import { getReviewCollapseKey } from '../notifications/collapseKeys';
 import { cancelReminders, scheduleReminders } from '../reminders/schedule';
-import { DocumentEntity, DocumentReviewEntity, type DocumentRow } from './entities';
+import {
+  DocumentEntity,
+  DocumentReviewEntity,
+  DocumentTombstoneEntity,
+  type DocumentRow,
+} from './entities';
 import { getDocumentRecord } from './queries';
 
 /** Counts current and archived versions. */
@@ -94,7 +99,11 @@ export function addDocument(
   return runWithUserLock(context.database, driverId, async (manager) => {
     const existing = await manager.findOneBy(DocumentEntity, { id });
     if (existing?.driverId === driverId) return getDocumentRecord(manager, id, null);
-    if (existing !== null) throw createNotFoundError();
+    const wasDeleted = await manager.existsBy(DocumentTombstoneEntity, {
+      driverId,
+      documentId: id,
+    });
+    if (existing !== null || wasDeleted) throw createNotFoundError();
     if ((await manager.countBy(DocumentEntity, { driverId })) >= MAX_DOCUMENT_COUNT) {
       throw new RequestError(
         'document_limit_reached',
@@ -161,14 +170,33 @@ export async function editDocument(
   return editedRecord;
 }
 
+async function insertTombstone(
+  manager: EntityManager,
+  driverId: string,
+  documentId: string,
+): Promise<void> {
+  await manager
+    .createQueryBuilder()
+    .insert()
+    .into(DocumentTombstoneEntity)
+    .values({ driverId, documentId })
+    .orIgnore()
+    .execute();
+}
+
 export async function deleteDocument(
   context: Context,
   driverId: string,
   id: string,
   scope: DeleteScope,
 ): Promise<void> {
-  await runWithUserLock(context.database, driverId, async (manager) => {
-    const document = await getOwnDocument(manager, driverId, id);
+  const wasFound = await runWithUserLock(context.database, driverId, async (manager) => {
+    const document = await manager.findOneBy(DocumentEntity, { id, driverId });
+    if (document === null) {
+      // An add that timed out on the phone can still arrive after this deletion.
+      await insertTombstone(manager, driverId, id);
+      return false;
+    }
     const versions =
       scope === 'all'
         ? await manager.findBy(DocumentEntity, { driverId, chainId: document.chainId })
@@ -177,8 +205,11 @@ export async function deleteDocument(
       await cancelNotices(context, manager, version);
       await markFilesDeleted(manager, { documentId: version.id });
       await manager.delete(DocumentEntity, { id: version.id });
+      await insertTombstone(manager, driverId, version.id);
     }
     await restoreNewestVersion(manager, document);
+    return true;
   });
+  if (!wasFound) throw createNotFoundError();
   await purgeDeletedFiles(context);
 }

@@ -65,6 +65,12 @@ const CREATE_SCHEMA_SQL = `
   CREATE INDEX documents_driver_id_idx ON documents (driver_id);
   CREATE UNIQUE INDEX documents_chain_id_partial_idx ON documents (chain_id) WHERE is_current;
 
+  CREATE TABLE document_tombstones (
+    driver_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    document_id uuid NOT NULL,
+    PRIMARY KEY (driver_id, document_id)
+  );
+
   CREATE TABLE files (
     id uuid NOT NULL,
     owner_id uuid REFERENCES users ON DELETE SET NULL,
@@ -198,7 +204,7 @@ const CREATE_SCHEMA_SQL = `
 const DROP_SCHEMA_SQL = `
   DROP TABLE rate_limits, outgoing_mails, reminder_logs, reminder_schedules, notices,
     device_registrations, notification_prefs, document_reviews, company_links, company_members,
-    companies, files, documents, driver_profiles, one_time_codes,
+    companies, files, document_tombstones, documents, driver_profiles, one_time_codes,
     sessions, users`;
 
 export class CreateSchema1799400000000 implements MigrationInterface {
