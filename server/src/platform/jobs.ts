@@ -9,6 +9,8 @@ import type { EntityManager } from 'typeorm';
 import type { Context } from './context';
 
 const MAX_ATTEMPTS = 4;
+/** Scheduled runs have priority 0 and go first, so SMTP timeouts cannot delay the reminder job. */
+const REQUESTED_RUN_PRIORITY = 1;
 
 /**
  * A job carries no payload: it finds its work in the application's tables. graphile-worker keeps a
@@ -27,9 +29,10 @@ interface JobRunner {
 
 /** Requests a run of `job` as soon as the transaction of `manager` commits. */
 export async function enqueueJob(manager: EntityManager, job: Job): Promise<void> {
-  await manager.query('SELECT graphile_worker.add_job($1, max_attempts => $2)', [
+  await manager.query('SELECT graphile_worker.add_job($1, max_attempts => $2, priority => $3)', [
     job.name,
     MAX_ATTEMPTS,
+    REQUESTED_RUN_PRIORITY,
   ]);
 }
 
