@@ -1,4 +1,5 @@
 import { readdir } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { TestServer } from './testServer';
 
 type Server = Pick<TestServer, 'context'>;
@@ -22,4 +23,11 @@ export async function dumpDatabase({ context: { database } }: Server) {
     tables.push(await database.query(`SELECT * FROM ${tableName}`));
   }
   return JSON.stringify(tables);
+}
+
+/** Resolves once a query of the server waits for a lock that another transaction holds. */
+export async function waitForBlockedQuery({ context: { database } }: Server) {
+  const sql = `SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  while ((await database.query(sql)).length === 0) await sleep(10);
 }

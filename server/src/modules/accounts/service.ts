@@ -10,6 +10,7 @@ import { RequestError } from '../../platform/errors';
 import { enqueueMail } from '../../platform/mail/outbox';
 import { purgeDeletedFiles } from '../files/deletion';
 import { getPrefs } from '../notifications/prefs';
+import { cancelDriverReminders } from '../reminders/schedule';
 import { composeCodeMail, composeNoAccountMail, type CodePurpose } from './accountMail';
 import { SessionEntity, UserEntity } from './entities';
 import { consumeCode, issueCode } from './oneTimeCodes';
@@ -88,6 +89,7 @@ export async function signInWithPassword(
 
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
   await runWithUserLock(context.database, userId, async (manager) => {
+    await cancelDriverReminders(context, manager, userId);
     await deleteUser(manager, await manager.findOneByOrFail(UserEntity, { id: userId }));
   });
   await purgeDeletedFiles(context);

@@ -4,6 +4,8 @@ import {
   createCompany,
   createDocument,
   createDriver,
+  createFileForm,
+  createImage,
   dumpDatabase,
   linkDriver,
   listStoredFileIds,
@@ -12,9 +14,11 @@ import {
   sendRequest,
   signInUser,
   uploadFile,
+  waitForBlockedQuery,
 } from '../../../../test/support';
 import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../platform/clock';
+import { deleteUser } from './users';
 
 const server = setUpSuiteServer();
 
@@ -99,6 +103,18 @@ describe('account deletion', () => {
     const driver = await createDriver(server);
     expect((await driver.request('DELETE /account')).status).toBe(204);
     expect(await getAccessStatus(driver.session.accessToken)).toBe(401);
+  });
+
+  it('answers 404 to an upload that was in flight', async () => {
+    const driver = await createDriver(server);
+    const form = createFileForm(await createImage().jpeg().toBuffer());
+    let upload: Promise<{ status: number }> | undefined;
+    await server.context.database.transaction(async (manager) => {
+      await deleteUser(manager, driver);
+      upload = driver.request('POST /files', form);
+      await waitForBlockedQuery(server);
+    });
+    expect(await upload).toMatchObject({ status: 404 });
   });
 
   it('leaves no row, file or queued mail of the driver', async () => {

@@ -8,6 +8,7 @@ import {
   putChanges,
   putDocument,
   registerDevice,
+  waitForBlockedQuery,
   type TestUser,
 } from '../../../../test/support';
 import { setUpSuiteServer } from '../../../../test/support/suiteServer';
@@ -100,6 +101,20 @@ describe('the reminder job', () => {
     await expect(runJobAt(-7)).rejects.toThrow('failed');
     await runJobAt(-7, '08:05');
     expect(await listNotices(driver)).toHaveLength(1);
+  });
+
+  it("does not deadlock with the deletion of the driver's account", async () => {
+    await postExpiringDocument();
+    const { pushSender } = server.context;
+    const sendMessages = pushSender.send;
+    let deletion: Promise<{ status: number }> | undefined;
+    vi.spyOn(pushSender, 'send').mockImplementationOnce(async (manager, messages) => {
+      deletion = driver.request('DELETE /account');
+      await waitForBlockedQuery(server);
+      await sendMessages(manager, messages);
+    });
+    await runJobAt(-7);
+    expect(await deletion).toMatchObject({ status: 204 });
   });
 
   it('keeps only the latest reminder for a phone that stayed closed', async () => {
@@ -199,6 +214,16 @@ describe('the backup mail', () => {
     await runJobAt(-7);
     await collectNotices(driver);
     await runJobAt(-7, '14:01');
+    expect(await listDeliveredMail()).toEqual([]);
+  });
+
+  it('is not sent for a reminder whose successor was acknowledged', async () => {
+    await savePrefs({ leadDays: [30] });
+    await runJobAt(-7);
+    await savePrefs({ leadDays: [30, 7] });
+    await runJobAt(-7, '08:01');
+    await collectNotices(driver);
+    await runJobAt(-7, '14:02');
     expect(await listDeliveredMail()).toEqual([]);
   });
 

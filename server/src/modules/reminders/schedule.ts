@@ -36,14 +36,24 @@ export async function cancelReminders(
   await pushSender.cancel(manager, driverId, getReminderCollapseKey(documentId));
 }
 
-/** An acknowledged reminder needs no backup mail. */
+/** Call it before deleting the account, whose cascade would otherwise deadlock with the job. */
+export async function cancelDriverReminders(
+  context: Context,
+  manager: EntityManager,
+  driverId: string,
+): Promise<void> {
+  const documents = await manager.findBy(DocumentEntity, { driverId, isCurrent: true });
+  for (const document of documents) await cancelReminders(context, manager, document);
+}
+
+/** An acknowledged reminder needs no backup mail, nor do the earlier ones that it replaced. */
 export async function acknowledgeReminder(
   manager: EntityManager,
-  { documentId, expiryDate, leadDay }: ReminderId,
+  { documentId, expiryDate }: ReminderId,
 ): Promise<void> {
   await manager.update(
     ReminderLogEntity,
-    { documentId, expiryDate, leadDay, status: In(UNDELIVERED_STATUSES) },
+    { documentId, expiryDate, status: In(UNDELIVERED_STATUSES) },
     { status: 'acknowledged' },
   );
 }

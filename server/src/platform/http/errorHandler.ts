@@ -2,7 +2,7 @@ import { ERROR_STATUS_BY_CODE, type ErrorBody } from '@vigenta/core';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
-import { getErrorCode, getErrorMessage, RequestError } from '../errors';
+import { createNotFoundError, getErrorCode, getErrorMessage, RequestError } from '../errors';
 import { MAX_JSON_BODY_BYTES } from './router';
 
 const TRANSIENT_SYSTEM_CODE =
@@ -11,6 +11,7 @@ const TRANSIENT_SYSTEM_CODE =
 const TRANSIENT_SQL_STATE = /^(08|40|53|57)\w{3}$/;
 /** pg reports these without a code. */
 const TRANSIENT_PG_MESSAGE = /^Connection terminated|^timeout exceeded|is not queryable$/;
+const FOREIGN_KEY_VIOLATION_SQL_STATE = '23503';
 
 function isTransientError(error: unknown): boolean {
   const code = getErrorCode(error) ?? '';
@@ -27,6 +28,8 @@ function isTransientError(error: unknown): boolean {
 /** Returns null unless the request is at fault. Express marks such errors with a 4xx `status`. */
 function toRequestError(error: unknown): RequestError | null {
   if (error instanceof RequestError) return error;
+  // The caller's account or session was deleted while the request was in flight.
+  if (getErrorCode(error) === FOREIGN_KEY_VIOLATION_SQL_STATE) return createNotFoundError();
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
   if (status === 413) {
     return new RequestError('body_too_large', `The body exceeds ${MAX_JSON_BODY_BYTES} bytes.`);
