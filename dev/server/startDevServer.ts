@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { JOBS, reminderJob } from '../../server/src/jobs';
 import { openContext } from '../../server/src/openContext';
-import { createLogger } from '../../server/src/platform/logger';
+import { createLogger, logUnhandledRejections } from '../../server/src/platform/logger';
 import { startServer } from '../../server/src/server';
 import { seedDatabase } from '../seed/seedDatabase';
 import { ensureDatabase } from './databases';
@@ -33,7 +33,9 @@ export async function startDevServer(): Promise<DevServer> {
     filesDirectory: FILES_DIRECTORY,
     port: Number(process.env.PORT || DEFAULT_PORT),
   };
-  const context = await openContext(settings, clock, createLogger(settings.logLevel));
+  const logger = createLogger(settings.logLevel);
+  logUnhandledRejections(logger);
+  const context = await openContext(settings, clock, logger);
   await seedDatabase(context);
   const server = await startServer(context, JOBS);
 

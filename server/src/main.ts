@@ -4,7 +4,7 @@ import { JOBS } from './jobs';
 import { openContext } from './openContext';
 import { systemClock } from './platform/clock';
 import { getErrorMessage } from './platform/errors';
-import { createLogger } from './platform/logger';
+import { createLogger, logUnhandledRejections } from './platform/logger';
 import { loadSettings } from './platform/settings';
 import { startServer } from './server';
 
@@ -12,8 +12,7 @@ try {
   dotenv.config({ quiet: true });
   const settings = loadSettings(process.env);
   const logger = createLogger(settings.logLevel);
-  // graphile-worker does not await the write that ends a job, which rejects while PostgreSQL is down.
-  process.on('unhandledRejection', (error) => logger.error({ error }, 'unhandled rejection'));
+  logUnhandledRejections(logger);
   const context = await openContext(settings, systemClock, logger);
   const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   const server = await startServer(context, JOBS);

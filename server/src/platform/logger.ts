@@ -12,3 +12,11 @@ function serializeError(error: unknown): object {
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { error: serializeError } }, destination);
 }
+
+/**
+ * Keeps the process running after an unhandled rejection. graphile-worker does not await the write
+ * that ends a job, which rejects while PostgreSQL is down.
+ */
+export function logUnhandledRejections(logger: Logger): void {
+  process.on('unhandledRejection', (error) => logger.error({ error }, 'unhandled rejection'));
+}
