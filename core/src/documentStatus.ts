@@ -4,7 +4,7 @@ import type { DocumentRecord } from './schemas/documents';
 
 export const EXPIRY_WINDOW_DAYS = 60;
 
-export type ExpiryStatus = 'valid' | 'expiring' | 'expired';
+type ExpiryStatus = 'valid' | 'expiring' | 'expired';
 
 export const DOCUMENT_BADGES = [
   'valid',

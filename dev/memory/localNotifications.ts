@@ -6,7 +6,7 @@ import type {
 } from '../../src/device/notifications';
 import { createEmitter } from '../../src/device/subscription';
 
-export interface MemoryLocalNotifications extends LocalNotifications {
+interface MemoryLocalNotifications extends LocalNotifications {
   shown: LocalNotification[];
   scheduled: ScheduledNotification[];
   fireDueTriggers(now: Date): void;
