@@ -2,7 +2,7 @@ import { formatDate, type IsoDate } from '@vigenta/core';
 import { PageSizes, PDFDocument, rgb, StandardFonts, type Color } from 'pdf-lib';
 import type { SamplePerson } from './sampleData';
 
-export interface SampleCertificate {
+interface SampleCertificate {
   type: 'insurance' | 'medical';
   holder: SamplePerson;
   number: string;

@@ -1,6 +1,6 @@
 const FONT_FAMILY = "'Liberation Sans', Arial, Helvetica, sans-serif";
 
-export interface TextStyle {
+interface TextStyle {
   size: number;
   color?: string;
   weight?: 'normal' | 'bold';

@@ -9,7 +9,7 @@ export interface Size {
 }
 
 /** An axis-aligned rectangle. `x` and `y` are its top-left corner. */
-export type Box = Point & Size;
+type Box = Point & Size;
 
 /** `angle` is the direction of the `width` side, in radians clockwise from the x axis. */
 export interface RotatedBox extends Size {
@@ -18,7 +18,7 @@ export interface RotatedBox extends Size {
 }
 
 /** Clockwise from the top-left corner. */
-export type Corners = [Point, Point, Point, Point];
+type Corners = [Point, Point, Point, Point];
 
 /** Converts an offset from the box's center, along the box's own axes, to image coordinates. */
 export function toImagePoint({ center, angle }: RotatedBox, { x, y }: Point): Point {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { CARD_TYPES, mergeReadings, pageReadingSchema } from '@vigenta/core';
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { createSampleCard, renderCardSvg } from '../../../../dev/samples';
 import { createCardScanPdf, createCardTextPdf } from '../../../../dev/samples/cardPdf';
 import { renderRepeated, renderSvg, renderText } from '../../../../dev/samples/svg';
@@ -10,8 +10,8 @@ import {
   createFileForm,
   createImage,
   listStoredFileIds,
-  startTestServer,
 } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { READINGS_PER_USER } from './routes';
 
 const TODAY = '2027-01-08';
@@ -30,14 +30,13 @@ const CAP = createSampleCard({ type: 'cap', expiryDate: '2028-08-28' });
 /** The center of field 4b's date on the CAP, in the SVG's coordinates. */
 const CAP_EXPIRY_CENTER = { x: 611, y: 272 };
 
-let server;
+const server = setUpSuiteServer();
 let driver;
 
 beforeAll(async () => {
-  server = await startTestServer({ now: `${TODAY}T10:00:00Z` });
+  server.clock.set(`${TODAY}T10:00:00Z`);
   driver = await createDriver(server);
 });
-afterAll(() => server.stop());
 
 function createPhoto(svg, rotationDegrees = 0) {
   return sharp(Buffer.from(svg), { density: 120 })

@@ -1,24 +1,19 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 import { IMAGE_WIDTHS } from '../../../../test/reading/faultyOcrWorker';
-import {
-  createDriver,
-  createFileForm,
-  createImage,
-  startTestServer,
-} from '../../../../test/support';
+import { createDriver, createFileForm, createImage } from '../../../../test/support';
+import { setUpSuiteServer } from '../../../../test/support/suiteServer';
 import { OCR_POOL } from './service';
 
 const { timeoutMs: DEFAULT_TIMEOUT_MS } = OCR_POOL;
 
-let server;
+const server = setUpSuiteServer();
 let driver;
 
 beforeAll(async () => {
   OCR_POOL.workerUrl = new URL('../../../../test/reading/faultyOcrWorker.ts', import.meta.url).href;
-  server = await startTestServer({ now: '2027-01-08T10:00:00Z' });
+  server.clock.set('2027-01-08T10:00:00Z');
   driver = await createDriver(server);
 });
-afterAll(() => server.stop());
 
 async function postImage(width, timeoutMs = DEFAULT_TIMEOUT_MS) {
   OCR_POOL.timeoutMs = timeoutMs;

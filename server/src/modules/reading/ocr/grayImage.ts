@@ -76,7 +76,3 @@ export function cropRotatedBox(image: GrayImage, box: RotatedBox, scale: number)
   }
   return { data, width, height };
 }
-
-export function stretchContrast(image: GrayImage): Promise<GrayImage> {
-  return toGrayImage(createPipeline(image).normalize());
-}

@@ -1,6 +1,6 @@
 import { Tensor } from 'onnxruntime-web';
-import { toImagePoint, type RotatedBox } from '../geometry';
-import { cropRotatedBox, resizeImage, stretchContrast, type GrayImage } from './grayImage';
+import { clamp, toImagePoint, type RotatedBox } from '../geometry';
+import { cropRotatedBox, resizeImage, type GrayImage } from './grayImage';
 import type { OcrModels } from './models';
 
 export interface RecognizedCharacter {
@@ -19,6 +19,7 @@ interface Prediction {
 const INPUT_HEIGHT = 48;
 const INPUT_CHANNEL_COUNT = 3;
 const COLUMNS_PER_STEP = 8;
+const OUTLIER_SHARE = 0.01;
 const MIN_CLASS_PROBABILITY = 0.002;
 
 const GLARE_LUMINANCE = 248;
@@ -26,8 +27,17 @@ const MIN_GLARE_PIXEL_COUNT = 60;
 const WHITE_LUMINANCE = 238;
 const MIN_WHITE_BACKGROUND_SHARE = 0.25;
 
+/** Stretches the luminance to the model's input range of -1 to 1. */
+function normalizeLuminance({ data }: GrayImage): Float32Array {
+  const sortedValues = data.toSorted();
+  const outlierCount = Math.ceil(data.length * OUTLIER_SHARE);
+  const darkest = sortedValues.at(outlierCount) ?? 0;
+  const range = Math.max(1, (sortedValues.at(-outlierCount) ?? 0) - darkest);
+  return new Float32Array(data).map((value) => clamp((2 * (value - darkest)) / range - 1, -1, 1));
+}
+
 async function predictProbabilities(models: OcrModels, crop: GrayImage): Promise<Float32Array> {
-  const plane = new Float32Array(crop.data).map((value) => value / 127.5 - 1);
+  const plane = normalizeLuminance(crop);
   const input = new Float32Array(INPUT_CHANNEL_COUNT * plane.length);
   for (let offset = 0; offset < input.length; offset += plane.length) input.set(plane, offset);
   const outputs = await models.recognizer.run({
@@ -103,7 +113,7 @@ export async function recognizeCharacters(
 ): Promise<RecognizedCharacter[]> {
   const scale = INPUT_HEIGHT / box.height;
   const crop = cropRotatedBox(image, box, scale);
-  const input = await resizeImage(await stretchContrast(crop), {
+  const input = await resizeImage(crop, {
     width: Math.round(crop.width * widthScale),
     height: INPUT_HEIGHT,
   });

@@ -3,8 +3,9 @@ import type { GrayImage } from './grayImage';
 import type { OcrModels } from './models';
 import { recognizeCharacters, type RecognizedCharacter } from './recognition';
 
+const DEFAULT_WIDTH_SCALE = 0.85;
 /** Longer boxes mostly hold titles, names and legends, which stay legible when narrowed. */
-const MAX_FULL_WIDTH_ASPECT_RATIO = 9;
+const MIN_NARROWED_ASPECT_RATIO = 9;
 const NARROW_WIDTH_SCALE = 0.7;
 
 const RETRY_WIDTH_SCALE = 1.4;
@@ -35,7 +36,8 @@ async function recognizeBox(
   image: GrayImage,
   box: RotatedBox,
 ): Promise<RecognizedCharacter[]> {
-  const widthScale = box.width > box.height * MAX_FULL_WIDTH_ASPECT_RATIO ? NARROW_WIDTH_SCALE : 1;
+  const widthScale =
+    box.width > box.height * MIN_NARROWED_ASPECT_RATIO ? NARROW_WIDTH_SCALE : DEFAULT_WIDTH_SCALE;
   const first = await recognizeCharacters(models, image, box, widthScale);
   if (getDigits(first).length < MIN_RETRY_DIGIT_COUNT) return first;
   if (getLowestConfidence(first) >= CERTAIN_CONFIDENCE) return first;
