@@ -30,7 +30,7 @@ export const ERROR_STATUS_BY_CODE = {
 export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;
 
 /** Schemas use these codes as issue messages, so the app can translate them. */
-export const FIELD_ERROR_CODES = [
+const FIELD_ERROR_CODES = [
   'invalid',
   'required',
   'too_long',
@@ -51,7 +51,7 @@ export const FIELD_ERROR_CODES = [
   'unknown_time_zone',
   'unknown_lead_day',
 ] as const;
-export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
+type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
 export type FieldErrors = Record<string, FieldErrorCode>;
 
 export const errorBodySchema = z.object({

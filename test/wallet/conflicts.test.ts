@@ -13,12 +13,12 @@ beforeEach(async () => {
   otherPhone = await startPhone(phone.server);
 });
 
-async function keepMine(id: string) {
+async function keepLocalVersion(id: string) {
   await phone.wallet.resubmitDocument(id);
   await flushBackgroundWork();
 }
 
-async function keepTheirs(id: string) {
+async function keepServerVersion(id: string) {
   await phone.wallet.discardChanges(id);
   await flushBackgroundWork();
 }
@@ -49,7 +49,7 @@ describe('an edit of a document that another phone changed', () => {
   });
 
   it('keep mine also restores the pages that the other phone removed', async () => {
-    await keepMine(documentId);
+    await keepLocalVersion(documentId);
 
     expect(phone.listServerDocuments()).toMatchObject([
       { number: 'MINE', pageLabels: ['front', 'back'] },
@@ -58,14 +58,14 @@ describe('an edit of a document that another phone changed', () => {
 
   it('keep mine fails again if the document has changed once more', async () => {
     await otherPhone.editDocument(documentId, { number: 'THEIRS AGAIN' });
-    await keepMine(documentId);
+    await keepLocalVersion(documentId);
 
     expectFailure(documentId, 'changed_remotely');
   });
 
   it('keep theirs shows their version with its pages, also offline', async () => {
     phone.network.setConnected(false);
-    await keepTheirs(documentId);
+    await keepServerVersion(documentId);
 
     expect(phone.getDocument(documentId)).toMatchObject({
       number: 'THEIRS',
@@ -92,7 +92,7 @@ describe('an edit of a document that another phone deleted', () => {
   });
 
   it('keep mine adds the document again', async () => {
-    await keepMine(documentId);
+    await keepLocalVersion(documentId);
 
     expect(phone.listServerDocuments()).toMatchObject([
       { number: 'MINE', pageLabels: ['front', 'back'] },
@@ -101,7 +101,7 @@ describe('an edit of a document that another phone deleted', () => {
 
   it('keep mine also sends a renewal that was queued after the edit', async () => {
     await phone.renewDocument(documentId, { number: 'RENEWAL' });
-    await keepMine(documentId);
+    await keepLocalVersion(documentId);
 
     expect(phone.listServerDocuments()).toMatchObject([
       { number: 'MINE', version: 1 },
@@ -110,7 +110,7 @@ describe('an edit of a document that another phone deleted', () => {
   });
 
   it('keep theirs removes the document and its files', async () => {
-    await keepTheirs(documentId);
+    await keepServerVersion(documentId);
 
     expect(phone.listDocuments()).toEqual([]);
     expect(phone.listStoredPageLabels()).toEqual([]);
@@ -141,7 +141,7 @@ describe('an edit of a document that another phone renewed', () => {
   });
 
   it('keep mine adds the edited content as the current version', async () => {
-    await keepMine(documentId);
+    await keepLocalVersion(documentId);
 
     expect(phone.listServerDocuments()).toMatchObject([
       { number: 'ORIGINAL', pageLabels: ['front', 'back'] },
@@ -151,7 +151,7 @@ describe('an edit of a document that another phone renewed', () => {
   });
 
   it('keep theirs drops the edit', async () => {
-    await keepTheirs(documentId);
+    await keepServerVersion(documentId);
 
     expect(phone.listDocuments()).toMatchObject([{ number: 'ORIGINAL' }, { number: 'THEIRS' }]);
   });
@@ -162,7 +162,7 @@ describe('an edit of a renewal that another phone deleted', () => {
     const renewalId = await phone.renewDocument(documentId);
     await deleteOnOtherPhone(renewalId);
     await phone.editDocument(renewalId, { number: 'MINE' });
-    await keepMine(renewalId);
+    await keepLocalVersion(renewalId);
 
     expect(phone.listServerDocuments()).toMatchObject([
       { id: documentId, isCurrent: false },
@@ -186,7 +186,7 @@ describe('a renewal of a document that another phone renewed', () => {
   });
 
   it('keep mine archives their renewal', async () => {
-    await keepMine(renewalId);
+    await keepLocalVersion(renewalId);
 
     expect(phone.listServerDocuments()).toMatchObject([
       { number: 'ORIGINAL', isCurrent: false },
@@ -196,7 +196,7 @@ describe('a renewal of a document that another phone renewed', () => {
   });
 
   it('keep theirs makes their renewal current', async () => {
-    await keepTheirs(renewalId);
+    await keepServerVersion(renewalId);
 
     expect(phone.listDocuments()).toMatchObject([
       { number: 'ORIGINAL', isCurrent: false },
@@ -217,7 +217,7 @@ describe('a renewal of a document that another phone deleted', () => {
   });
 
   it('keep mine adds it as a new document', async () => {
-    await keepMine(renewalId);
+    await keepLocalVersion(renewalId);
 
     expect(phone.listServerDocuments()).toMatchObject([{ number: 'MINE', version: 1 }]);
   });

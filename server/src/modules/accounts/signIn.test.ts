@@ -7,10 +7,14 @@ import { AUTH_REQUESTS_PER_IP, CODES_PER_EMAIL, PASSWORD_ATTEMPTS_PER_EMAIL } fr
 const PASSWORD = 'contraseña larga';
 const server = setUpSuiteServer();
 
-const post = (path: string, body: object) => sendRequest(server.url, `POST /auth/${path}`, body);
+const postAuthRequest = (path: string, body: object) =>
+  sendRequest(server.url, `POST /auth/${path}`, body);
 
 async function requestCode(path: string, email: string, password?: string) {
-  expect(await post(path, { email, password })).toMatchObject({ status: 202, body: undefined });
+  expect(await postAuthRequest(path, { email, password })).toMatchObject({
+    status: 202,
+    body: undefined,
+  });
   return server.mailbox.waitForCode(email);
 }
 
@@ -20,23 +24,29 @@ describe('sign-up', () => {
   it('creates a driver when the password arrives with the mailed code', async () => {
     const email = createEmail();
     const code = await requestCode('sign-up', email, PASSWORD);
-    const { body } = await post('otp/verify', { email, code, password: PASSWORD });
+    const { body } = await postAuthRequest('otp/verify', { email, code, password: PASSWORD });
     expect(body.user).toMatchObject({ email, role: 'driver' });
-    expect((await post('sign-in', { email, password: PASSWORD })).body.user).toEqual(body.user);
+    expect((await postAuthRequest('sign-in', { email, password: PASSWORD })).body.user).toEqual(
+      body.user,
+    );
   });
 
   it("opens nothing for a stranger who signs up with an existing account's address", async () => {
     const { email, password } = await createDriver(server);
     await requestCode('sign-up', email, 'stranger password');
-    expect((await post('sign-in', { email, password: 'stranger password' })).status).toBe(400);
-    expect((await post('sign-in', { email, password })).status).toBe(200);
+    expect(
+      (await postAuthRequest('sign-in', { email, password: 'stranger password' })).status,
+    ).toBe(400);
+    expect((await postAuthRequest('sign-in', { email, password })).status).toBe(200);
   });
 
   it("never activates a stranger's password when the owner uses that sign-up's code", async () => {
     const email = createEmail();
     const code = await requestCode('sign-up', email, 'stranger password');
-    expect((await post('otp/verify', { email, code })).status).toBe(200);
-    expect((await post('sign-in', { email, password: 'stranger password' })).status).toBe(400);
+    expect((await postAuthRequest('otp/verify', { email, code })).status).toBe(200);
+    expect(
+      (await postAuthRequest('sign-in', { email, password: 'stranger password' })).status,
+    ).toBe(400);
   });
 
   it('stores the password only as an argon2id hash', async () => {
@@ -50,24 +60,27 @@ describe('sign-up', () => {
 describe('password sign-in', () => {
   it('ignores case and outer spaces in the address', async () => {
     const { email, password } = await createDriver(server);
-    expect((await post('sign-in', { email: ` ${email.toUpperCase()} `, password })).status).toBe(
-      200,
-    );
+    expect(
+      (await postAuthRequest('sign-in', { email: ` ${email.toUpperCase()} `, password })).status,
+    ).toBe(200);
   });
 
   it('accepts a password whose ñ is composed differently', async () => {
     const email = createEmail();
     const code = await requestCode('sign-up', email, PASSWORD);
-    await post('otp/verify', { email, code, password: PASSWORD });
-    expect((await post('sign-in', { email, password: PASSWORD.normalize('NFD') })).status).toBe(
-      200,
-    );
+    await postAuthRequest('otp/verify', { email, code, password: PASSWORD });
+    expect(
+      (await postAuthRequest('sign-in', { email, password: PASSWORD.normalize('NFD') })).status,
+    ).toBe(200);
   });
 
   it('answers the same 400 for an incorrect password and an unknown address', async () => {
     const { email } = await createDriver(server);
-    const known = await post('sign-in', { email, password: 'incorrect' });
-    const unknown = await post('sign-in', { email: createEmail(), password: 'incorrect' });
+    const known = await postAuthRequest('sign-in', { email, password: 'incorrect' });
+    const unknown = await postAuthRequest('sign-in', {
+      email: createEmail(),
+      password: 'incorrect',
+    });
     expect(known).toMatchObject({ status: 400, body: { code: 'invalid_credentials' } });
     expect(unknown).toMatchObject({ status: 400, body: known.body });
   });
@@ -78,8 +91,8 @@ describe('one-time codes', () => {
     const { email } = await createDriver(server);
     const code = await requestCode('otp/request', email);
     const responses = await Promise.all([
-      post('otp/verify', { email, code }),
-      post('otp/verify', { email, code }),
+      postAuthRequest('otp/verify', { email, code }),
+      postAuthRequest('otp/verify', { email, code }),
     ]);
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 400]);
   });
@@ -91,7 +104,7 @@ describe('one-time codes', () => {
     const { email } = await createDriver(server);
     const code = await requestCode('otp/request', email);
     server.clock.advance(minuteCount * MINUTE_MS);
-    expect((await post('otp/verify', { email, code })).status).toBe(status);
+    expect((await postAuthRequest('otp/verify', { email, code })).status).toBe(status);
   });
 
   it.each([
@@ -101,17 +114,17 @@ describe('one-time codes', () => {
     const { email } = await createDriver(server);
     const code = await requestCode('otp/request', email);
     for (let index = 0; index < attemptCount; index++) {
-      const { body } = await post('otp/verify', { email, code: getIncorrectCode(code) });
+      const { body } = await postAuthRequest('otp/verify', { email, code: getIncorrectCode(code) });
       expect(body.code).toBe('invalid_code');
     }
-    expect((await post('otp/verify', { email, code })).status).toBe(status);
+    expect((await postAuthRequest('otp/verify', { email, code })).status).toBe(status);
   });
 
   it.each(['otp/request', 'password-reset'])(
     '%s answers 202 for an unknown address and mails no code',
     async (path) => {
       const email = createEmail();
-      expect((await post(path, { email })).status).toBe(202);
+      expect((await postAuthRequest(path, { email })).status).toBe(202);
       expect((await server.mailbox.waitForMessage(email)).text).not.toMatch(/\d{6}/);
     },
   );
@@ -121,7 +134,7 @@ describe('one-time codes', () => {
     ['es', 'es tu código de Vigenta'],
   ])('is mailed in language %s', async (language, subject) => {
     const { email } = await createDriver(server);
-    await post('otp/request', { email, language });
+    await postAuthRequest('otp/request', { email, language });
     expect((await server.mailbox.waitForMessage(email)).subject).toContain(subject);
   });
 });
@@ -129,35 +142,35 @@ describe('one-time codes', () => {
 describe('password reset', () => {
   async function resetPassword(email: string) {
     const code = await requestCode('password-reset', email);
-    await post('otp/verify', { email, code, password: PASSWORD });
+    await postAuthRequest('otp/verify', { email, code, password: PASSWORD });
   }
 
   it('replaces the password', async () => {
     const { email, password: oldPassword } = await createDriver(server);
     await resetPassword(email);
-    expect((await post('sign-in', { email, password: oldPassword })).status).toBe(400);
-    expect((await post('sign-in', { email, password: PASSWORD })).status).toBe(200);
+    expect((await postAuthRequest('sign-in', { email, password: oldPassword })).status).toBe(400);
+    expect((await postAuthRequest('sign-in', { email, password: PASSWORD })).status).toBe(200);
   });
 
   it('ends the existing sessions at once', async () => {
     const driver = await createDriver(server);
     await resetPassword(driver.email);
     expect((await driver.request('GET /documents')).status).toBe(401);
-    expect((await post('refresh', driver.session)).status).toBe(401);
+    expect((await postAuthRequest('refresh', driver.session)).status).toBe(401);
   });
 });
 
 describe('rate limits', () => {
   async function exhaustPasswordAttempts(email: string) {
     for (let index = 0; index < PASSWORD_ATTEMPTS_PER_EMAIL.maxCount; index++) {
-      await post('sign-in', { email, password: 'incorrect' });
+      await postAuthRequest('sign-in', { email, password: 'incorrect' });
     }
   }
 
   it('refuses even the correct password after too many attempts, with Retry-After', async () => {
     const { email, password } = await createDriver(server);
     await exhaustPasswordAttempts(email);
-    const { status, headers } = await post('sign-in', { email, password });
+    const { status, headers } = await postAuthRequest('sign-in', { email, password });
     expect(status).toBe(429);
     expect(Number(headers.get('Retry-After'))).toBeGreaterThan(0);
   });
@@ -166,14 +179,14 @@ describe('rate limits', () => {
     const { email } = await createDriver(server);
     await exhaustPasswordAttempts(email);
     const code = await requestCode('otp/request', email);
-    expect((await post('otp/verify', { email, code })).status).toBe(200);
+    expect((await postAuthRequest('otp/verify', { email, code })).status).toBe(200);
   });
 
   it('limits the codes mailed to one address', async () => {
     const email = createEmail();
     for (let index = 0; index < CODES_PER_EMAIL.maxCount; index++)
-      await post('otp/request', { email });
-    expect((await post('sign-up', { email, password: PASSWORD })).status).toBe(429);
+      await postAuthRequest('otp/request', { email });
+    expect((await postAuthRequest('sign-up', { email, password: PASSWORD })).status).toBe(429);
   });
 
   it('signs in a depot of 100 drivers behind one IP address together', async () => {
@@ -181,7 +194,7 @@ describe('rate limits', () => {
       Array.from({ length: 100 }, () => createDriver(server, { profile: null })),
     );
     const responses = await Promise.all(
-      drivers.map(({ email, password }) => post('sign-in', { email, password })),
+      drivers.map(({ email, password }) => postAuthRequest('sign-in', { email, password })),
     );
     expect(responses.filter(({ status }) => status === 200)).toHaveLength(100);
   });
@@ -193,6 +206,6 @@ describe('rate limits', () => {
     for (let index = 0; index < AUTH_REQUESTS_PER_IP.maxCount; index++) {
       await rateLimiter.consume(AUTH_REQUESTS_PER_IP, '127.0.0.1');
     }
-    expect((await post('otp/request', { email: createEmail() })).status).toBe(429);
+    expect((await postAuthRequest('otp/request', { email: createEmail() })).status).toBe(429);
   });
 });
