@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { MAX_JSON_BODY_BYTES } from '../../server/src/platform/http/router';
 import { ROUTES } from '../../server/src/routes';
-import {} from '../support';
 import { setUpSuiteServer } from '../support/suiteServer';
 import { createRouteFixture, getRouteName, type RouteFixture } from './routeFixture';
 

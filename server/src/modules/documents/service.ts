@@ -7,6 +7,7 @@ import {
 } from '@vigenta/core';
 import { In, Not, type EntityManager } from 'typeorm';
 import type { Context } from '../../platform/context';
+import { definePreparedQuery } from '../../platform/database/preparedQuery';
 import { createNotFoundError, RequestError } from '../../platform/errors';
 import { runWithUserLock } from '../accounts/users';
 import { attachPages } from '../files/attachment';
@@ -23,6 +24,17 @@ import { getDocumentRecord } from './queries';
 
 /** Counts current and archived versions. */
 export const MAX_DOCUMENT_COUNT = 1000;
+
+const selectAddPreconditions = definePreparedQuery<{
+  ownerId: string | null;
+  wasDeleted: boolean;
+  documentCount: number;
+}>(
+  'select_add_preconditions',
+  `SELECT (SELECT driver_id FROM documents WHERE id = $1) AS "ownerId",
+     EXISTS (SELECT FROM document_tombstones WHERE document_id = $1 AND driver_id = $2) AS "wasDeleted",
+     (SELECT count(*)::integer FROM documents WHERE driver_id = $2) AS "documentCount"`,
+);
 
 async function getOwnDocument(
   manager: EntityManager,
@@ -97,14 +109,10 @@ export function addDocument(
   { id, fileIds, replacesId, ...fields }: AddDocumentRequest,
 ): Promise<DocumentRecord> {
   return runWithUserLock(context.database, driverId, async (manager) => {
-    const existing = await manager.findOneBy(DocumentEntity, { id });
-    if (existing?.driverId === driverId) return getDocumentRecord(manager, id, null);
-    const wasDeleted = await manager.existsBy(DocumentTombstoneEntity, {
-      driverId,
-      documentId: id,
-    });
-    if (existing !== null || wasDeleted) throw createNotFoundError();
-    if ((await manager.countBy(DocumentEntity, { driverId })) >= MAX_DOCUMENT_COUNT) {
+    const [state] = await selectAddPreconditions(manager, [id, driverId]);
+    if (state?.ownerId === driverId) return getDocumentRecord(manager, id, null);
+    if (state?.ownerId !== null || state.wasDeleted) throw createNotFoundError();
+    if (state.documentCount >= MAX_DOCUMENT_COUNT) {
       throw new RequestError(
         'document_limit_reached',
         `A driver can store at most ${MAX_DOCUMENT_COUNT} document versions.`,
