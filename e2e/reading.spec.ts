@@ -1,3 +1,5 @@
+import { DAY_MS } from '../server/src/platform/clock';
+import { createDocument } from '../test/support/factories';
 import {
   captureBothSides,
   capturePage,
@@ -13,6 +15,12 @@ const expect = baseExpect.configure({ timeout: 60_000 });
 async function startLicence(phone, driver) {
   await phone.signIn(driver);
   await phone.tapControl('Driving licence Missing Add');
+}
+
+async function retakeFront(phone) {
+  for (const label of ['Front: options', 'Retake or replace', 'Camera'])
+    await phone.tapControl(label);
+  await capturePage(phone);
 }
 
 test('a two-sided licence is saved in 8 taps and no typing', async ({ phone, driver }) => {
@@ -111,4 +119,37 @@ test('Save does not wait for a reading', async ({ phone, driver }) => {
   await expect(phone.getByText('Reading your photo…')).toBeVisible();
   await saveForm(phone);
   await waitForDocuments(driver, 1);
+});
+
+test('a retaken photo’s suggestion replaces the one accepted before', async ({
+  openPhone,
+  server,
+  driver,
+}) => {
+  const phone = await openPhone({ simulator: { cameraFeed: 'tachograph' } });
+  await phone.signIn(driver);
+  await phone.tapControl('Tachograph card Missing Add');
+  await captureBothSides(phone);
+  await expect(phone.getByText('10 May 2030')).toBeVisible();
+  await phone.tapControl('Use these');
+
+  // The sample card's dates follow the phone's clock.
+  await phone.updateSimulator({ clockOffsetMs: server.clock.getOffsetMs() + DAY_MS });
+  await retakeFront(phone);
+  await expect(phone.getByText('11 May 2030')).toBeVisible();
+  await phone.tapControl('Use these');
+  await baseExpect(phone.getField('Expiry date')).toHaveValue('11/05/2030');
+});
+
+test('retaking a saved licence’s front does not ask for its back again', async ({
+  phone,
+  server,
+  driver,
+}) => {
+  await createDocument(server, driver, { expiryDate: '2030-05-10' });
+  await phone.signIn(driver);
+  await phone.tapControl('Driving licence');
+  await phone.tapControl('Edit');
+  await retakeFront(phone);
+  await baseExpect(phone.getByRole('button', 'Use these')).toBeVisible();
 });

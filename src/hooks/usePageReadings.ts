@@ -18,7 +18,7 @@ interface PageReadings {
 
 const { readPage } = driverApi.endpoints;
 
-/** Sends each new page of a card to the reader once, and returns the results so far. */
+/** Sends each page of a card to the reader once, and returns the results so far. */
 export function usePageReadings({
   pages,
   initialFileNames,
@@ -26,15 +26,11 @@ export function usePageReadings({
 }: Draft): PageReadings {
   const dispatch = useAppDispatch();
   const { accountId } = useDriverData();
-  const requests = useMemo(
-    () =>
-      pages.map((file) =>
-        isCardType(type) && !initialFileNames.includes(file.fileName)
-          ? { accountId, type, file }
-          : null,
-      ),
-    [accountId, type, pages, initialFileNames],
-  );
+  const requests = useMemo(() => {
+    // A suggestion depends on both sides, so one new page has the unchanged pages read too.
+    const hasNewPage = pages.some(({ fileName }) => !initialFileNames.includes(fileName));
+    return pages.map((file) => (isCardType(type) && hasNewPage ? { accountId, type, file } : null));
+  }, [accountId, type, pages, initialFileNames]);
   const activeRequests = useMemo(() => requests.filter((request) => request !== null), [requests]);
   const selectors = useMemo(
     () => requests.map((request) => request && readPage.select(request)),

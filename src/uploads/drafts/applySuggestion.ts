@@ -3,10 +3,10 @@ import { toDateInput, type DraftValues } from './draft';
 
 type SuggestedField = keyof DocumentSuggestion['fields'];
 
-/** Fills each field that is empty or still holds the draft's initial value, and so keeps typed text. */
+/** Fills each field that is empty or still holds its prefilled value, and so keeps typed text. */
 export function applySuggestion(
   values: DraftValues,
-  initialValues: DraftValues,
+  prefilledValues: DraftValues,
   fields: DocumentSuggestion['fields'],
 ): DraftValues {
   function chooseValue<Name extends SuggestedField>(
@@ -14,7 +14,7 @@ export function applySuggestion(
     suggestedValue: DraftValues[Name] | undefined,
   ): DraftValues[Name] {
     const text = String(values[name]).trim();
-    const isTyped = text !== '' && text !== String(initialValues[name]);
+    const isTyped = text !== '' && text !== String(prefilledValues[name]);
     return isTyped || suggestedValue === undefined ? values[name] : suggestedValue;
   }
 

@@ -24,7 +24,7 @@ export interface Draft {
   values: DraftValues;
   initialValues: DraftValues;
   pages: Page[];
-  /** The files that the edited document already had. They are not sent to the card reader. */
+  /** The files that the edited document already had. Only another file starts a card reading. */
   initialFileNames: string[];
   isModified: boolean;
 }

@@ -30,6 +30,8 @@ export function ReadingCard({
   const isConnected = useAppSelector((state) => state.device.isConnected);
   // Offline the card starts dismissed, so that it cannot appear later under a finger.
   const [dismissedKey, setDismissedKey] = useState(isConnected ? '' : requestKey);
+  // Accepted values are not typed text, so a later suggestion replaces them.
+  const [prefilledValues, setPrefilledValues] = useState(draft.initialValues);
   const { type } = draft.values;
 
   // On a slow link an unfinished reading would compete with the upload.
@@ -39,10 +41,11 @@ export function ReadingCard({
   if (!isCardType(type) || requestKey === '' || requestKey === dismissedKey) return null;
 
   function acceptSuggestion({ fields }: DocumentSuggestion): void {
-    const values = applySuggestion(form.getValues(), draft.initialValues, fields);
+    const values = applySuggestion(form.getValues(), prefilledValues, fields);
     SUGGESTED_FIELDS.forEach((name) =>
       form.setValue(name, values[name], { shouldValidate: form.formState.isSubmitted }),
     );
+    setPrefilledValues(applySuggestion(prefilledValues, prefilledValues, fields));
     setDismissedKey(requestKey);
   }
 
