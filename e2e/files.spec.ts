@@ -179,3 +179,19 @@ test('pages can be rotated, moved, removed and replaced', async ({ phone, driver
   expect(await Promise.all(pages.map(getDominantChannel))).toEqual(['g', 'r', 'b']);
   expect(await sharp(pages[1]).metadata()).toMatchObject({ width: 500, height: 800 });
 });
+
+test('a slow rotation finishes before the next page action', async ({ phone, driver }) => {
+  await attachFiles(phone, driver, await Promise.all(['red', 'lime'].map(createJpeg)));
+  await phone.getByRole('button', 'Page 2: options').waitFor();
+  await phone.page.evaluate(() => {
+    const decodeImage = window.createImageBitmap;
+    window.createImageBitmap = (blob) =>
+      new Promise((resolve) => setTimeout(resolve, 3000)).then(() => decodeImage(blob));
+  });
+  for (const label of ['Page 1: options', 'Turn', 'Page 1: options', 'Move right'])
+    await phone.tapControl(label);
+
+  const pages = await saveAndDownload(phone, driver);
+  expect(await Promise.all(pages.map(getDominantChannel))).toEqual(['g', 'r']);
+  expect(await sharp(pages[1]).metadata()).toMatchObject({ width: 500, height: 800 });
+});

@@ -2,7 +2,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../components/overlays/ActionSheet';
 import { ChoiceDialog, type ChoiceDialogContent } from '../components/overlays/ChoiceDialog';
+import { Dialog } from '../components/overlays/Dialog';
 import { useOverlays } from '../components/overlays/OverlayHost';
+import { Spinner } from '../components/Spinner';
 
 interface ConfirmOptions {
   title: string;
@@ -18,6 +20,8 @@ interface Dialogs {
   confirmAction(options: ConfirmOptions): Promise<boolean>;
   showAlert(title: string, message: string): Promise<void>;
   showActionSheet(title: string, actions: SheetAction[]): Promise<void>;
+  /** Blocks the screen until `task` settles. */
+  showProgress(title: string, task: Promise<unknown>): void;
 }
 
 export function useDialogs(): Dialogs {
@@ -47,6 +51,19 @@ export function useDialogs(): Dialogs {
           <ActionSheet title={title} actions={actions} onClose={close} />
         ));
         action?.onPress();
+      },
+      showProgress(title, task) {
+        void showOverlay(
+          (close) => {
+            void Promise.allSettled([task]).then(() => close(null));
+            return (
+              <Dialog title={title}>
+                <Spinner />
+              </Dialog>
+            );
+          },
+          { isDismissible: false },
+        );
       },
     };
   }, [showOverlay, t]);

@@ -20,7 +20,7 @@ export function usePageActions(draft: Draft): PageActions {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { draftStore } = useDriverData();
-  const { showActionSheet } = useDialogs();
+  const { showActionSheet, showProgress } = useDialogs();
   const { showError } = useFeedback();
   const acquirePages = useAcquirePages();
   const intake = usePageIntake();
@@ -40,7 +40,10 @@ export function usePageActions(draft: Draft): PageActions {
   }
 
   async function rotatePage(page: Page, pageIndex: number): Promise<void> {
-    await draftStore.setPage(id, pageIndex, await intake.rotatePage(page));
+    const rotation = intake.rotatePage(page);
+    // A move or removal during the rotation would put another page at `pageIndex`.
+    showProgress(t('capture.preparing'), rotation);
+    await draftStore.setPage(id, pageIndex, await rotation);
   }
 
   function showPageMenu(page: Page, index: number): void {

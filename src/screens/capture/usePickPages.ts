@@ -1,8 +1,5 @@
 import { MAX_PAGE_COUNT } from '@vigenta/core';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/overlays/Dialog';
-import { useOverlays } from '../../components/overlays/OverlayHost';
-import { Spinner } from '../../components/Spinner';
 import { PermissionDeniedError } from '../../device/permissions';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useDriverData } from '../../hooks/useDriverData';
@@ -23,25 +20,10 @@ export function usePickPages(): PickPages {
   const { t } = useTranslation();
   const { pickers, temporaryFiles, haptics } = useServices();
   const { draftStore } = useDriverData();
-  const { showOverlay } = useOverlays();
-  const { showAlert } = useDialogs();
+  const { showAlert, showProgress } = useDialogs();
   const { formatError } = useFormatters();
   const dispatch = useAppDispatch();
   const intake = usePageIntake();
-
-  function showProgressDuring(task: Promise<unknown>): void {
-    void showOverlay(
-      (close) => {
-        void task.finally(() => close(null));
-        return (
-          <Dialog title={t('capture.preparing')}>
-            <Spinner />
-          </Dialog>
-        );
-      },
-      { isDismissible: false },
-    );
-  }
 
   /** A refused file does not stop the files after it. Resolves to the error messages. */
   async function importFiles(
@@ -82,7 +64,7 @@ export function usePickPages(): PickPages {
 
     const excessUris = uris.slice(maxCount);
     const importTask = importFiles(uris.slice(0, maxCount), draft.id, pageIndex);
-    showProgressDuring(importTask);
+    showProgress(t('capture.preparing'), importTask);
     const errorMessages = [
       ...(await importTask),
       ...excessUris.map(() => t('capture.tooManyPages')),
