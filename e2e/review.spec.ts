@@ -157,3 +157,37 @@ test('a replaced invite code is the one that is shared', async ({ phone, company
   expect(inviteCode).not.toBe(company.inviteCode);
   expect(sharedTexts).toEqual([expect.stringContaining(inviteCode)]);
 });
+
+test('a document cannot be approved before its first page is shown', async ({
+  phone,
+  server,
+  driver,
+  company,
+}) => {
+  await createDocument(server, driver);
+  const resumeRequests = await phone.pauseRequests('**/api/files/**');
+  await phone.signIn(company.reviewer);
+  await phone.openTab('Documents');
+  await phone.tapControl(/Carmen Ruiz/);
+  await expect(phone.getByRole('button', 'Approve')).toBeDisabled();
+  resumeRequests();
+  await expect(phone.getByRole('button', 'Approve')).toBeEnabled();
+});
+
+test('a driver cannot be approved before the selfie is shown', async ({ phone, company }) => {
+  const resumeRequests = await phone.pauseRequests('**/api/files/**');
+  await openDriver(phone, company);
+  await expect(phone.getByRole('button', 'Approve driver')).toBeDisabled();
+  resumeRequests();
+  await expect(phone.getByRole('button', 'Approve driver')).toBeEnabled();
+});
+
+test('enlarging a selfie that failed to load requests it again', async ({ phone, company }) => {
+  await phone.page.route('**/api/files/**', (route) => route.abort());
+  await openDriver(phone, company);
+  await phone.getByRole('img', 'We could not load this').waitFor();
+  await phone.setApiReachable(true);
+  await phone.tapControl('Enlarge the selfie');
+  await phone.tapControl('Back');
+  await expect(phone.getByRole('button', 'Approve driver')).toBeEnabled();
+});

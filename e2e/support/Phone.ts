@@ -175,6 +175,14 @@ export class Phone {
     if (!isReachable) await this.page.route('**/api/**', (route) => route.abort());
   }
 
+  /** Delays the requests that match `urlPattern` until the returned function is called. */
+  async pauseRequests(urlPattern: string) {
+    let resumeRequests!: () => void;
+    const resumption = new Promise<void>((resolve) => (resumeRequests = resolve));
+    await this.page.route(urlPattern, (route) => resumption.then(() => route.continue()));
+    return resumeRequests;
+  }
+
   /** Waits until no request is in flight and the page has stopped changing. */
   async waitUntilStable() {
     let previousHtml = '';

@@ -117,6 +117,7 @@ function DocumentDecisionFooter({
       actions={actions}
       approveLabel={t('review.approve')}
       status={document.reviewStatus}
+      requiredImage={document.files.flatMap(listImageRequests)[0]}
     />
   );
 }

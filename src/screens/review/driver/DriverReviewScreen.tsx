@@ -44,7 +44,12 @@ function DriverReview({ driverId, driver }: DriverProps): ReactElement {
   const { showSuccess, showError } = useFeedback();
   const [removeDriver] = useRemoveDriverMutation();
   const { profile, link } = driver;
-  const actions = useDriverDecision(driverId, link.revision, navigation.popToTop);
+  const actions = useDriverDecision(driverId, link.revision, closeScreen);
+
+  function closeScreen(): void {
+    // The reviewer may have opened another screen during a slow request.
+    if (navigation.isFocused()) navigation.popToTop();
+  }
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -56,7 +61,7 @@ function DriverReview({ driverId, driver }: DriverProps): ReactElement {
     if (!isConfirmed) return;
     await removeDriver(driverId).unwrap();
     showSuccess(t('review.removed'));
-    navigation.popToTop();
+    closeScreen();
   }
 
   function showMenu(): void {
@@ -89,6 +94,7 @@ function DriverReview({ driverId, driver }: DriverProps): ReactElement {
             actions={actions}
             approveLabel={t('review.approveDriver')}
             status={link.status}
+            requiredImage={{ fileId: link.selfieFileId, variant: 'original' }}
           />
         )
       }
