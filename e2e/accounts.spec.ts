@@ -162,3 +162,30 @@ test('a profile edit that cannot be sent keeps the form', async ({ phone, driver
   await expect(phone.getByText(/needs a connection/)).toBeVisible();
   await expect(phone.getField('Tax address')).toHaveValue('Calle Nueva 5');
 });
+
+test('a missing employment type is reported without scrolling', async ({ phone, server }) => {
+  await phone.submitCredentials(await createDriver(server, { profile: null }));
+  await phone.fillFields({
+    'Full name': 'Ana Gil',
+    'National ID number': '12345678Z',
+    'Date of birth': '01/01/1980',
+    'Tax address': 'Calle Mayor 1',
+    Phone: '612345678',
+  });
+  await phone.tapControl('Save');
+  await expect(phone.getByText(/^Choose your employment type/)).toBeInViewport();
+});
+
+test('a profile save that finishes late leaves the next screen open', async ({ phone, driver }) => {
+  await phone.signIn(driver);
+  await phone.openTab('Profile');
+  await phone.tapControl('Edit profile');
+  await phone.fillFields({ 'Tax address': 'Calle Nueva 2' });
+  const resumeRequests = await phone.pauseRequests('**/api/profile');
+  for (const label of ['Save', 'Back', 'Discard', 'Settings']) await phone.tapControl(label);
+
+  resumeRequests();
+  await phone.dismissToast('Profile saved');
+  await phone.waitUntilStable();
+  await expect(phone.getByRole('heading', 'Settings')).toBeVisible();
+});

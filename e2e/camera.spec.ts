@@ -82,6 +82,15 @@ test('the back can be skipped', async ({ phone, driver }) => {
   await expect(phone.getByRole('button', /: options$/)).toHaveCount(1);
 });
 
+test('the front is kept when the camera fails before the back', async ({ phone, driver }) => {
+  await openCamera(phone, driver);
+  await capturePage(phone);
+  await phone.updateSimulator({ camera: 'denied' });
+  await phone.getByRole('heading', 'Vigenta needs the camera').waitFor();
+  await phone.tapControl('Skip the back');
+  await expect(phone.getByRole('button', 'Front: options')).toBeVisible();
+});
+
 test('leaving the camera after the front asks first', async ({ phone, driver }) => {
   await openCamera(phone, driver);
   await capturePage(phone);

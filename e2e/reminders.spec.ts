@@ -167,3 +167,20 @@ for (const [permissionName, bannerTitle] of Object.entries(PERMISSION_BANNERS)) 
     await expect(phone.getByText(bannerTitle)).toHaveCount(0);
   });
 }
+
+test('a pressed reminder closes the delete dialog of another document', async ({
+  phone,
+  server,
+  driver,
+}) => {
+  await createDocument(server, driver, { type: 'cap', expiryDate: '2027-04-20' });
+  await createDocument(server, driver, { type: 'licence' });
+  await phone.signIn(driver);
+  await phone.tapControl('Driving licence');
+  await phone.tapControl('Delete');
+  await phone.waitUntilStable();
+  await setClocks(server, phone, '2027-03-21T07:05:00Z');
+  await phone.getNotifications().click();
+  await expect(phone.getByRole('heading', 'CAP')).toBeVisible();
+  await expect(phone.getByRole('dialog')).toHaveCount(0);
+});

@@ -2,17 +2,21 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useOverlays } from '../components/overlays/OverlayHost';
 import { useAppNavigation } from './useAppNavigation';
 import { useDialogs } from './useDialogs';
 
-/** Asks before any back action leaves a screen with unsaved changes. Call `disableGuard` after a save. */
-export function useDiscardGuard(
-  hasUnsavedChanges: boolean,
-  onDiscard?: () => void,
-): { disableGuard(): void } {
+interface DiscardGuard {
+  /** Calls `navigate` without asking, unless the user left the screen during a slow save. */
+  leaveScreen(navigate: () => void): void;
+}
+
+/** Asks before any back action leaves a screen with unsaved changes. */
+export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { confirmAction } = useDialogs();
+  const { dismissOverlays } = useOverlays();
   const isDisabledRef = useRef(false);
 
   // A swipe moves the screen away before the guard can ask.
@@ -37,8 +41,11 @@ export function useDiscardGuard(
   });
 
   return {
-    disableGuard() {
+    leaveScreen(navigate) {
+      if (!navigation.isFocused()) return;
       isDisabledRef.current = true;
+      dismissOverlays();
+      navigate();
     },
   };
 }

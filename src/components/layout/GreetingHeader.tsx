@@ -1,8 +1,9 @@
+import type { Language } from '@vigenta/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useLayout } from '../../hooks/useLayout';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppSelector, useLanguage } from '../../hooks/useStore';
 import { Avatar } from '../Avatar';
 import { FlexColumn, Row } from '../Flex';
 import { Text } from '../Text';
@@ -13,9 +14,15 @@ interface GreetingHeaderProps {
   action: ReactNode;
 }
 
-function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
-  if (hour >= 5 && hour < 12) return 'morning';
-  return hour >= 12 && hour < 20 ? 'afternoon' : 'evening';
+const START_HOURS = {
+  en: { morning: 5, afternoon: 12, evening: 18 },
+  es: { morning: 5, afternoon: 14, evening: 21 },
+};
+
+function getDayPeriod(hour: number, language: Language): 'morning' | 'afternoon' | 'evening' {
+  const startHours = START_HOURS[language];
+  if (hour < startHours.morning || hour >= startHours.evening) return 'evening';
+  return hour < startHours.afternoon ? 'morning' : 'afternoon';
 }
 
 export function GreetingHeader({
@@ -25,7 +32,8 @@ export function GreetingHeader({
 }: GreetingHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
-  const dayPeriod = useAppSelector((state) => getDayPeriod(state.device.hour));
+  const language = useLanguage();
+  const dayPeriod = useAppSelector((state) => getDayPeriod(state.device.hour, language));
   return (
     <Container $gap={12}>
       {!isLargeText && <Avatar name={fullName} />}

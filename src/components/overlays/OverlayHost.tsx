@@ -8,6 +8,8 @@ type RenderOverlay<T> = (close: (value: T | null) => void) => ReactNode;
 interface Overlays {
   /** Resolves to the value passed to `close`, or to null when hardware back dismisses the overlay. */
   showOverlay<T>(render: RenderOverlay<T>, options?: { isDismissible: boolean }): Promise<T | null>;
+  /** Closes every dismissible overlay. Call it before replacing the screen that opened them. */
+  dismissOverlays(): void;
 }
 
 interface OverlayEntry {
@@ -26,6 +28,7 @@ export { useOverlays };
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [entries, setEntries] = useState<OverlayEntry[]>([]);
   const nextIdRef = useRef(0);
+  const dismissHandlersRef = useRef(new Set<() => void>());
   const topEntry = entries.at(-1);
 
   const overlays = useMemo<Overlays>(
@@ -34,16 +37,19 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
         new Promise<T | null>((resolve) => {
           const id = nextIdRef.current++;
           function close(value: T | null): void {
+            dismissHandlersRef.current.delete(dismiss);
             setEntries((current) => current.filter((entry) => entry.id !== id));
             resolve(value);
           }
           function dismiss(): void {
             if (isDismissible) close(null);
           }
+          dismissHandlersRef.current.add(dismiss);
           const newEntry = { id, content: render(close), dismiss };
           Keyboard.dismiss();
           setEntries((current) => [...current, newEntry]);
         }),
+      dismissOverlays: () => dismissHandlersRef.current.forEach((dismiss) => dismiss()),
     }),
     [],
   );

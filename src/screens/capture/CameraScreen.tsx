@@ -12,6 +12,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraft, useRejectionReason } from '../../hooks/useDraft';
 import { useDriverData } from '../../hooks/useDriverData';
 import { useFeedback } from '../../hooks/useFeedback';
+import { DOUBLE_TAP_TIMEOUT_MS, useHasElapsed } from '../../hooks/useHasElapsed';
 import { useLayout } from '../../hooks/useLayout';
 import { usePageReadings } from '../../hooks/usePageReadings';
 import type { ScreenProps } from '../../navigation/routes';
@@ -41,7 +42,8 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
   const [pageIndex, setPageIndex] = useState(route.params.pageIndex);
   const [isTwoSided] = useState(isCardType(type) && draft.pages.length === 0);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const { disableGuard } = useDiscardGuard(
+  const canSkipBack = useHasElapsed(isTwoSided && pageIndex === 1, DOUBLE_TAP_TIMEOUT_MS);
+  const { leaveScreen } = useDiscardGuard(
     camera.photo !== null || (isFirstStep && draft.isModified),
     () => {
       if (isFirstStep) draftStore.deleteDraft(draftId).catch(showError);
@@ -49,9 +51,10 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
   );
 
   function finishCapture(): void {
-    disableGuard();
-    if (isFirstStep) navigation.replace('DocumentForm', { draftId });
-    else navigation.goBack();
+    leaveScreen(() => {
+      if (isFirstStep) navigation.replace('DocumentForm', { draftId });
+      else navigation.goBack();
+    });
   }
 
   function acceptPhoto(): void {
@@ -85,6 +88,13 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
             label={t('capture.sources.file')}
             onPress={() => pickFromSource('file')}
           />
+          {canSkipBack && (
+            <Button
+              variant="secondaryOnDark"
+              label={t('camera.skipBack')}
+              onPress={finishCapture}
+            />
+          )}
         </CameraProblemView>
       </DarkScreen>
     );
@@ -130,8 +140,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
           />
         }
         rightAction={
-          isTwoSided &&
-          pageIndex === 1 && (
+          canSkipBack && (
             <TextButton label={t('camera.skipBack')} color="onDark" onPress={finishCapture} />
           )
         }
@@ -143,5 +152,6 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
 }
 
 const RejectionReason = styled(Text)`
-  padding: 0 ${GUTTER}px 10px;
+  margin-bottom: 10px;
+  padding: 0 ${GUTTER}px;
 `;

@@ -1,8 +1,9 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DarkScreen } from '../../components/layout/ScreenFrame';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRequestCompanyLinkMutation } from '../../store/driverApi';
@@ -20,27 +21,20 @@ export function SelfieScreen({ navigation, route }: ScreenProps<'Selfie'>): Reac
   const { fileStorage } = useServices();
   const { showSuccess, showError } = useFeedback();
   const camera = useCamera();
-  const { disableGuard } = useDiscardGuard(camera.photo !== null);
+  const { leaveScreen } = useDiscardGuard(camera.photo !== null);
   const [requestLink, { isLoading }] = useRequestCompanyLinkMutation();
   const [faceCount, setFaceCount] = useState(0);
-  const [hasTimedOut, setHasTimedOut] = useState(false);
   const isCameraReady = camera.capabilities !== null;
+  const hasTimedOut = useHasElapsed(isCameraReady, FACE_DETECTION_TIMEOUT_MS);
   // The portrait on the ID counts as a second face.
   const hasFace = faceCount > 0;
-
-  useEffect(() => {
-    if (!isCameraReady) return undefined;
-    const timer = setTimeout(() => setHasTimedOut(true), FACE_DETECTION_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isCameraReady]);
 
   async function submitSelfie(): Promise<void> {
     const selfie = camera.photo;
     if (selfie === null) return;
     await requestLink({ inviteCode: route.params.inviteCode, selfie }).unwrap();
     showSuccess(t('company.requestSent'));
-    disableGuard();
-    navigation.popToTop();
+    leaveScreen(navigation.popToTop);
     await fileStorage.deleteFile(selfie.fileName);
   }
 

@@ -22,7 +22,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const savedProfile = useAppSelector((state) => state.accountCache.profile);
   const [saveProfile] = useSaveProfileMutation();
   const form = useProfileForm();
-  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
 
   const submission = useFormSubmit(form, async (profile) => {
     if (link?.status === 'approved' && savedProfile && hasIdentityChanged(savedProfile, profile)) {
@@ -35,8 +35,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     }
     await saveProfile(profile).unwrap();
     showSuccess(t('profile.saved'));
-    disableGuard();
-    navigation.goBack();
+    leaveScreen(navigation.goBack);
   });
 
   return (

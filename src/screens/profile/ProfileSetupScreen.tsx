@@ -25,10 +25,18 @@ export function ProfileSetupScreen(): ReactElement {
   const submission = useFormSubmit(form, async (profile) => {
     await saveProfile(profile).unwrap();
   });
+  // The radio group is last and takes no focus, so its own error can be outside the viewport.
+  const errorMessage = form.formState.errors.employment
+    ? t('profile.employmentRequired')
+    : submission.errorMessage;
 
   return (
     <Screen
-      footer={isProfileMissing && <SubmitButton label={t('common.save')} submission={submission} />}
+      footer={
+        isProfileMissing && (
+          <SubmitButton label={t('common.save')} submission={{ ...submission, errorMessage }} />
+        )
+      }
     >
       <SpaceBetweenRow>
         <PageTitle>{isProfileMissing ? t('profile.setupTitle') : 'Vigenta'}</PageTitle>

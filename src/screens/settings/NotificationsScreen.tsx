@@ -32,10 +32,6 @@ export function NotificationsScreen(): ReactElement {
   );
 }
 
-function getTimeZoneCity(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
-}
-
 /** A switch moves only after the server has stored the change. */
 function PrefsEditor({ prefs }: { prefs: NotificationPrefs }): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +54,7 @@ function PrefsEditor({ prefs }: { prefs: NotificationPrefs }): ReactElement {
         <ChoiceRow
           role="switch"
           title={t('notifications.push')}
-          subtitle={t('notifications.pushHint', { city: getTimeZoneCity(prefs.timeZone) })}
+          subtitle={t('notifications.pushHint')}
           leading={<IconTile icon="notifications-outline" />}
           isChecked={prefs.pushEnabled}
           isBusy={savingId === 'push'}

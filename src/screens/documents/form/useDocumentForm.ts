@@ -33,7 +33,7 @@ export function useDocumentForm(draft: Draft): { form: DocumentForm; submission:
     >,
     defaultValues: draft.values,
   });
-  const { disableGuard } = useDiscardGuard(draft.isModified, () =>
+  const { leaveScreen } = useDiscardGuard(draft.isModified, () =>
     draftStore.deleteDraft(draft.id).catch(showError),
   );
 
@@ -50,7 +50,6 @@ export function useDocumentForm(draft: Draft): { form: DocumentForm; submission:
 
   function closeForm(): void {
     const isDetailOpen = navigation.getState().routes.some(({ name }) => name === 'DocumentDetail');
-    disableGuard();
     if (draft.target.kind === 'edit') navigation.goBack();
     else if (isDetailOpen) navigation.popTo('DocumentDetail', { documentId: draft.id });
     else navigation.popToTop();
@@ -59,7 +58,7 @@ export function useDocumentForm(draft: Draft): { form: DocumentForm; submission:
   const submission = useFormSubmit(form, async (fields) => {
     if (draft.pages.length === 0) return;
     await saveDraft(driverData, draft, fields);
-    closeForm();
+    leaveScreen(closeForm);
     showSuccess(t('form.saved'));
     void offerNotifications();
   });

@@ -51,7 +51,7 @@ function MandatoryTypesForm({ savedTypes }: { savedTypes: MandatoryType[] }): Re
   });
   const { field, fieldState } = useController({ control: form.control, name: 'mandatoryTypes' });
   const addedTypes = field.value.filter((type) => !savedTypes.includes(type));
-  const { disableGuard } = useDiscardGuard(
+  const { leaveScreen } = useDiscardGuard(
     addedTypes.length > 0 || field.value.length !== savedTypes.length,
   );
   const driverCount = overview?.driverCounts.all ?? 0;
@@ -60,8 +60,7 @@ function MandatoryTypesForm({ savedTypes }: { savedTypes: MandatoryType[] }): Re
   const submission = useFormSubmit(form, async ({ mandatoryTypes }) => {
     await saveMandatoryTypes(mandatoryTypes).unwrap();
     showSuccess(t('mandatory.saved'));
-    disableGuard();
-    navigation.goBack();
+    leaveScreen(navigation.goBack);
   });
 
   return (
@@ -79,7 +78,7 @@ function MandatoryTypesForm({ savedTypes }: { savedTypes: MandatoryType[] }): Re
             title={t(`types.${type}`)}
             subtitle={
               driverCount > 0 &&
-              t('mandatory.holders', { part: countHolders(type), count: driverCount })
+              t('mandatory.holders', { count: countHolders(type), total: driverCount })
             }
             leading={<IconTile icon={DOCUMENT_ICONS[type]} />}
             isChecked={field.value.includes(type)}
