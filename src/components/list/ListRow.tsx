@@ -8,6 +8,9 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+/** About three lines in the width that a status leaves. */
+const MAX_TITLE_LENGTH_BESIDE_STATUS = 32;
+
 export interface ListRowProps extends AccessibilityProps {
   title: string;
   titleColor?: ColorName;
@@ -33,7 +36,8 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { isNarrow, isLargeText } = useLayout();
   // A document number must not break, so it pushes the status down instead of wrapping beside it.
-  const canWrapBesideStatus = !isNarrow && title.includes(' ');
+  const canWrapBesideStatus =
+    !isNarrow && title.includes(' ') && title.length <= MAX_TITLE_LENGTH_BESIDE_STATUS;
   const content = (
     <>
       {!isLargeText && leading}

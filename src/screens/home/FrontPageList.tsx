@@ -34,7 +34,7 @@ export function FrontPageList(): ReactElement {
             <PageFrame $width={itemWidth}>
               <PageImage page={item.pages[0]} />
             </PageFrame>
-            <Text variant="label">
+            <Text variant="label" numberOfLines={2}>
               {item.type === 'other' ? item.number : t(`typesShort.${item.type}`)}
             </Text>
           </Touchable>

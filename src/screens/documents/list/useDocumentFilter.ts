@@ -34,6 +34,8 @@ export function useDocumentFilter(): DocumentFilter {
   }, [documents, today, hasActiveLink]);
 
   const selectedGroup = groups.find(({ value }) => value === requestedFilter) ?? groups[0];
+  // Otherwise an emptied filter would apply again as soon as a document matches it.
+  if (selectedGroup.value !== requestedFilter) setFilter(selectedGroup.value);
   return {
     filter: selectedGroup.value,
     setFilter,
