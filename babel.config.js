@@ -3,6 +3,5 @@ const { version: runtimeVersion } = require('@babel/runtime/package.json');
 module.exports = {
   // With the runtime's version, Babel imports its helpers instead of copying them into each module.
   presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
-  // zod uses `export * as`. The worklets plugin must come last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: ['react-native-worklets/plugin'],
 };

@@ -83,7 +83,7 @@ export default defineConfig(
     },
   },
   {
-    // A schema factory's return type is the schema's own structure, which zod infers.
+    // A schema factory's return type is the schema's own structure, which valibot infers.
     files: ['core/src/schemas/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 /** Every `code` that the API returns, with its HTTP status. */
 export const ERROR_STATUS_BY_CODE = {
@@ -54,25 +54,25 @@ const FIELD_ERROR_CODES = [
 type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
 export type FieldErrors = Record<string, FieldErrorCode>;
 
-export const errorBodySchema = z.object({
-  code: z.enum(Object.keys(ERROR_STATUS_BY_CODE) as ErrorCode[]),
-  message: z.string(),
-  fields: z.optional(z.record(z.string(), z.enum(FIELD_ERROR_CODES))),
+export const errorBodySchema = v.object({
+  code: v.picklist(Object.keys(ERROR_STATUS_BY_CODE) as ErrorCode[]),
+  message: v.string(),
+  fields: v.optional(v.record(v.string(), v.picklist(FIELD_ERROR_CODES))),
   /** With `files_missing`: the uploads to repeat. */
-  missingFileIds: z.optional(z.array(z.string())),
+  missingFileIds: v.optional(v.array(v.string())),
 });
-export type ErrorBody = z.output<typeof errorBodySchema>;
+export type ErrorBody = v.InferOutput<typeof errorBodySchema>;
 
 export function toFieldErrorCode(issueMessage: string | undefined): FieldErrorCode {
   return FIELD_ERROR_CODES.find((code) => code === issueMessage) ?? 'invalid';
 }
 
 /** Returns the first error of each top-level field. */
-export function getFieldErrors(error: z.core.$ZodError): FieldErrors {
+export function getFieldErrors(issues: readonly v.GenericIssue[]): FieldErrors {
   const fieldErrors: FieldErrors = {};
-  for (const issue of error.issues) {
-    const fieldName = String(issue.path[0] ?? 'body');
-    fieldErrors[fieldName] ??= toFieldErrorCode(issue.message);
+  for (const { path, input, message } of issues) {
+    const fieldName = String(path?.[0].key ?? 'body');
+    fieldErrors[fieldName] ??= input === undefined ? 'required' : toFieldErrorCode(message);
   }
   return fieldErrors;
 }

@@ -1,11 +1,11 @@
 import { getFieldErrors } from '@vigenta/core';
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 import { ApiError } from '../../src/api/apiError';
 
-export function parseRequest<T>(schema: z.ZodMiniType<T>, request: unknown): T {
-  const result = schema.safeParse(request);
-  if (result.success) return result.data;
+export function parseRequest<T>(schema: v.GenericSchema<unknown, T>, request: unknown): T {
+  const result = v.safeParse(schema, request);
+  if (result.success) return result.output;
   throw new ApiError('invalid_request', 'The request has invalid fields', {
-    fields: getFieldErrors(result.error),
+    fields: getFieldErrors(result.issues),
   });
 }

@@ -5,22 +5,23 @@ import {
   MAX_NAME_LENGTH,
   MIN_ID_LENGTH,
   taxIdSchema,
+  type TextSchema,
 } from '@vigenta/core';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import dotenv from 'dotenv';
 import type { EntityManager } from 'typeorm';
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 import { ENTITIES } from './entities';
 import { addReviewer, createCompany, removeReviewer } from './modules/companies/administration';
 import { openDatabase } from './platform/database/connection';
 import { getErrorMessage } from './platform/errors';
 import { loadDatabaseUrl } from './platform/settings';
 
-function createOption(flags: string, description: string, schema: z.ZodMiniString<string>): Option {
+function createOption(flags: string, description: string, schema: TextSchema): Option {
   return new Option(flags, description).makeOptionMandatory().argParser((value) => {
-    const result = schema.safeParse(value);
+    const result = v.safeParse(schema, value);
     if (!result.success) throw new InvalidArgumentError(`Expected ${description}.`);
-    return result.data;
+    return result.output;
   });
 }
 

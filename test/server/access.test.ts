@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { ROUTES } from '../../server/src/routes';
 import {
   createCompany,
@@ -141,7 +141,7 @@ describe.each(ACTORS)('as %s', (actor) => {
       expect(headers.get('Cache-Control')).toBe('no-store');
       // Parsing drops unknown keys, so equality also shows that no undeclared field leaks.
       if (isSuccess && 'schema' in route.response)
-        expect(body).toEqual(z.parse(route.response.schema, body));
+        expect(body).toEqual(v.parse(route.response.schema, body));
     },
   );
 

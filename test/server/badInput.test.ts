@@ -1,5 +1,6 @@
 import { errorBodySchema } from '@vigenta/core';
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { MAX_JSON_BODY_BYTES } from '../../server/src/platform/http/router';
 import { ROUTES } from '../../server/src/routes';
@@ -69,7 +70,7 @@ async function sendRawBody(routeName: string, headers: Record<string, string>, b
 
 function expectClientError({ status, body }: { status: number; body: unknown }) {
   expect(String(status)).toMatch(/^4/);
-  expect(errorBodySchema.safeParse(body).success).toBe(true);
+  expect(v.safeParse(errorBodySchema, body).success).toBe(true);
 }
 
 describe.each(jsonRouteNames)('%s', (routeName) => {

@@ -1,64 +1,68 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { LANGUAGES } from '../dates';
 import { normalizeIdentifier } from '../identifiers';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, OTP_LENGTH } from '../limits';
-import { createLineSchema, emailSchema } from './fields';
+import { createLineSchema, emailSchema, idSchema } from './fields';
 
 const MAX_TOKEN_LENGTH = 512;
 
-const newPasswordSchema = z
-  .string('required')
-  .check(
-    z.minLength(MIN_PASSWORD_LENGTH, 'password_length'),
-    z.maxLength(MAX_PASSWORD_LENGTH, 'password_length'),
-  );
+const newPasswordSchema = v.pipe(
+  v.string('required'),
+  v.minLength(MIN_PASSWORD_LENGTH, 'password_length'),
+  v.maxLength(MAX_PASSWORD_LENGTH, 'password_length'),
+);
 
 /** `language` selects the language of the mail that carries the code. */
-export const otpRequestSchema = z.object({
+export const otpRequestSchema = v.object({
   email: emailSchema,
-  language: z.optional(z.enum(LANGUAGES)),
+  language: v.optional(v.picklist(LANGUAGES)),
 });
-export type OtpRequest = z.output<typeof otpRequestSchema>;
+export type OtpRequest = v.InferOutput<typeof otpRequestSchema>;
 
-export const signUpRequestSchema = z.extend(otpRequestSchema, { password: newPasswordSchema });
-export type SignUpRequest = z.output<typeof signUpRequestSchema>;
+export const signUpRequestSchema = v.object({
+  ...otpRequestSchema.entries,
+  password: newPasswordSchema,
+});
+export type SignUpRequest = v.InferOutput<typeof signUpRequestSchema>;
 
-export const signInRequestSchema = z.object({
+export const signInRequestSchema = v.object({
   email: emailSchema,
-  password: z
-    .string('required')
-    .check(z.minLength(1, 'required'), z.maxLength(MAX_PASSWORD_LENGTH, 'password_length')),
+  password: v.pipe(
+    v.string('required'),
+    v.nonEmpty('required'),
+    v.maxLength(MAX_PASSWORD_LENGTH, 'password_length'),
+  ),
 });
-export type SignInRequest = z.output<typeof signInRequestSchema>;
+export type SignInRequest = v.InferOutput<typeof signInRequestSchema>;
 
-export const otpVerifyRequestSchema = z.object({
+export const otpVerifyRequestSchema = v.object({
   email: emailSchema,
-  code: z
-    .string('required')
-    .check(
-      z.overwrite(normalizeIdentifier),
-      z.regex(new RegExp(`^\\d{${OTP_LENGTH}}$`), 'code_length'),
-    ),
-  password: z.optional(newPasswordSchema),
+  code: v.pipe(
+    v.string('required'),
+    v.transform(normalizeIdentifier),
+    v.digits('code_length'),
+    v.length(OTP_LENGTH, 'code_length'),
+  ),
+  password: v.optional(newPasswordSchema),
 });
-export type OtpVerifyRequest = z.output<typeof otpVerifyRequestSchema>;
+export type OtpVerifyRequest = v.InferOutput<typeof otpVerifyRequestSchema>;
 
 /** The body of both refresh and sign-out. */
-export const refreshTokenRequestSchema = z.object({
+export const refreshTokenRequestSchema = v.object({
   refreshToken: createLineSchema(MAX_TOKEN_LENGTH),
 });
 
-const userSchema = z.object({
-  id: z.uuid(),
-  email: z.string(),
-  role: z.enum(['driver', 'reviewer']),
+const userSchema = v.object({
+  id: idSchema,
+  email: v.string(),
+  role: v.picklist(['driver', 'reviewer']),
 });
-export type User = z.output<typeof userSchema>;
+export type User = v.InferOutput<typeof userSchema>;
 export type UserRole = User['role'];
 
-export const sessionSchema = z.object({
-  accessToken: z.string(),
-  refreshToken: z.string(),
+export const sessionSchema = v.object({
+  accessToken: v.string(),
+  refreshToken: v.string(),
   user: userSchema,
 });
-export type Session = z.output<typeof sessionSchema>;
+export type Session = v.InferOutput<typeof sessionSchema>;

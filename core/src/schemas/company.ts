@@ -1,17 +1,20 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { MANDATORY_TYPE_OPTIONS } from '../documentTypes';
 import { companySummarySchema } from './companyLink';
+import { idSchema } from './fields';
 
-export const companySchema = z.extend(companySummarySchema, {
-  id: z.uuid(),
-  taxId: z.string(),
-  inviteCode: z.string(),
+export const companySchema = v.object({
+  ...companySummarySchema.entries,
+  id: idSchema,
+  taxId: v.string(),
+  inviteCode: v.string(),
 });
-export type Company = z.output<typeof companySchema>;
+export type Company = v.InferOutput<typeof companySchema>;
 
-export const mandatoryTypesRequestSchema = z.object({
-  mandatoryTypes: z.array(z.enum(MANDATORY_TYPE_OPTIONS)).check(
-    z.minLength(1, 'mandatory_types_empty'),
-    z.overwrite((types) => MANDATORY_TYPE_OPTIONS.filter((type) => types.includes(type))),
+export const mandatoryTypesRequestSchema = v.object({
+  mandatoryTypes: v.pipe(
+    v.array(v.picklist(MANDATORY_TYPE_OPTIONS)),
+    v.minLength(1, 'mandatory_types_empty'),
+    v.transform((types) => MANDATORY_TYPE_OPTIONS.filter((type) => types.includes(type))),
   ),
 });

@@ -1,45 +1,45 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { MANDATORY_TYPE_OPTIONS } from '../documentTypes';
 import { normalizeIdentifier } from '../identifiers';
 import { INVITE_CODE_LENGTH } from '../limits';
-import { idSchema } from './fields';
+import { idSchema, timestampSchema } from './fields';
 
-export const inviteCodeRequestSchema = z.object({
-  inviteCode: z
-    .string('required')
-    .check(
-      z.overwrite(normalizeIdentifier),
-      z.regex(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`), 'invite_code_length'),
-    ),
+export const inviteCodeRequestSchema = v.object({
+  inviteCode: v.pipe(
+    v.string('required'),
+    v.transform(normalizeIdentifier),
+    v.regex(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`), 'invite_code_length'),
+  ),
 });
 
-export const companyLinkRequestSchema = z.extend(inviteCodeRequestSchema, {
+export const companyLinkRequestSchema = v.object({
+  ...inviteCodeRequestSchema.entries,
   selfieFileId: idSchema,
 });
-export type CompanyLinkRequest = z.output<typeof companyLinkRequestSchema>;
+export type CompanyLinkRequest = v.InferOutput<typeof companyLinkRequestSchema>;
 
 /** What a driver may know about a company. */
-export const companySummarySchema = z.object({
-  name: z.string(),
-  mandatoryTypes: z.array(z.enum(MANDATORY_TYPE_OPTIONS)),
+export const companySummarySchema = v.object({
+  name: v.string(),
+  mandatoryTypes: v.array(v.picklist(MANDATORY_TYPE_OPTIONS)),
 });
-export type CompanySummary = z.output<typeof companySummarySchema>;
+export type CompanySummary = v.InferOutput<typeof companySummarySchema>;
 
-const existingLinkSchema = z.object({
-  status: z.enum(['pending', 'approved', 'rejected']),
-  reason: z.nullable(z.string()),
+const existingLinkSchema = v.object({
+  status: v.picklist(['pending', 'approved', 'rejected']),
+  reason: v.nullable(v.string()),
   company: companySummarySchema,
-  requestedAt: z.iso.datetime(),
-  decidedAt: z.nullable(z.iso.datetime()),
+  requestedAt: timestampSchema,
+  decidedAt: v.nullable(timestampSchema),
 });
-export type ExistingCompanyLink = z.output<typeof existingLinkSchema>;
+export type ExistingCompanyLink = v.InferOutput<typeof existingLinkSchema>;
 
 /** A driver who never linked, unlinked or was removed has status `none`. */
-export const companyLinkSchema = z.union([
-  z.object({ status: z.literal('none'), reason: z.null() }),
+export const companyLinkSchema = v.union([
+  v.object({ status: v.literal('none'), reason: v.null() }),
   existingLinkSchema,
 ]);
-export type CompanyLink = z.output<typeof companyLinkSchema>;
+export type CompanyLink = v.InferOutput<typeof companyLinkSchema>;
 
 export const ACTIVE_LINK_STATUSES = ['pending', 'approved'] as const;
 export type ActiveLinkStatus = (typeof ACTIVE_LINK_STATUSES)[number];

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { expect, it } from 'vitest';
 import { getFieldErrors } from '../errors';
 import { createDocumentFieldsSchema } from './documents';
@@ -14,7 +15,7 @@ it('normalizes typed fields', () => {
     categories: ['c+e', 'B', 'CE'],
     notes: ' ',
   };
-  expect(schema.parse(input)).toEqual({
+  expect(v.parse(schema, input)).toEqual({
     type: 'licence',
     number: '12345678Z',
     issueDate: '2027-01-08',
@@ -30,7 +31,7 @@ it.each([
   ['an expired document', { expiryDate: '2020-01-01' }],
   ['an emoji in the notes', { notes: 'Glovebox 🚚' }],
 ])('accepts %s', (_description, overrides) => {
-  expect(schema.safeParse({ ...VALID_FIELDS, ...overrides }).success).toBe(true);
+  expect(v.safeParse(schema, { ...VALID_FIELDS, ...overrides }).success).toBe(true);
 });
 
 it.each([
@@ -45,7 +46,7 @@ it.each([
   ],
   [{ notes: 'x'.repeat(2001) }, { notes: 'too_long' }],
 ])('rejects invalid fields, case %#', (overrides, expectedErrors) => {
-  expect(getFieldErrors(schema.safeParse({ ...VALID_FIELDS, ...overrides }).error)).toEqual(
+  expect(getFieldErrors(v.safeParse(schema, { ...VALID_FIELDS, ...overrides }).issues)).toEqual(
     expectedErrors,
   );
 });

@@ -1,5 +1,5 @@
-import * as z from 'zod/mini';
-import { isIsoDate, type IsoDate } from '../dates';
+import * as v from 'valibot';
+import type { IsoDate } from '../dates';
 import { DOCUMENT_TYPES, LICENCE_CATEGORIES, requiresExpiryDate } from '../documentTypes';
 import { MAX_DOCUMENT_NUMBER_LENGTH, MAX_NOTES_LENGTH, MAX_PAGE_COUNT } from '../limits';
 import {
@@ -7,121 +7,121 @@ import {
   createOptionalSchema,
   createTextSchema,
   idSchema,
+  integerSchema,
+  isoDateSchema,
   optionalDateSchema,
   revisionSchema,
+  timestampSchema,
 } from './fields';
 import { documentFileSchema } from './files';
 import { documentReviewSchema } from './reviews';
 
 /** Spain also writes CE as C+E. */
-const categorySchema = z.pipe(
-  z.string().check(z.overwrite((text) => text.toUpperCase().replace(/[\s+]/g, ''))),
-  z.enum(LICENCE_CATEGORIES),
+const categorySchema = v.pipe(
+  v.string(),
+  v.transform((text) => text.toUpperCase().replace(/[\s+]/g, '')),
+  v.picklist(LICENCE_CATEGORIES),
 );
 
-const categoriesSchema = z.pipe(
-  z.nullish(z.array(categorySchema)),
-  z.transform((categories) =>
-    LICENCE_CATEGORIES.filter((category) => categories?.includes(category)),
+const categoriesSchema = v.nullish(
+  v.pipe(
+    v.array(categorySchema),
+    v.transform((categories) =>
+      LICENCE_CATEGORIES.filter((category) => categories.includes(category)),
+    ),
   ),
+  [],
 );
 
-const fileIdsSchema = z.array(idSchema, 'page_count').check(
-  z.minLength(1, 'page_count'),
-  z.maxLength(MAX_PAGE_COUNT, 'page_count'),
-  z.refine((ids) => new Set(ids).size === ids.length, 'invalid'),
+const fileIdsSchema = v.pipe(
+  v.array(idSchema, 'page_count'),
+  v.minLength(1, 'page_count'),
+  v.maxLength(MAX_PAGE_COUNT, 'page_count'),
+  v.check((ids) => new Set(ids).size === ids.length, 'invalid'),
 );
 
-const fieldsSchema = z.object({
-  type: z.enum(DOCUMENT_TYPES),
+const fieldsSchema = v.object({
+  type: v.picklist(DOCUMENT_TYPES),
   number: createLineSchema(MAX_DOCUMENT_NUMBER_LENGTH),
   issueDate: optionalDateSchema,
   expiryDate: optionalDateSchema,
   categories: categoriesSchema,
   notes: createOptionalSchema(createTextSchema(MAX_NOTES_LENGTH)),
 });
-export type DocumentFields = z.output<typeof fieldsSchema>;
+export type DocumentFields = v.InferOutput<typeof fieldsSchema>;
 
-const addRequestSchema = z.extend(fieldsSchema, {
+const addReferencesSchema = v.object({
   id: idSchema,
   fileIds: fileIdsSchema,
-  replacesId: z.nullish(idSchema),
+  replacesId: v.nullish(idSchema),
 });
-export type AddDocumentRequest = z.output<typeof addRequestSchema>;
+export type AddDocumentRequest = DocumentFields & v.InferOutput<typeof addReferencesSchema>;
 
-const editRequestSchema = z.extend(fieldsSchema, {
-  revision: revisionSchema,
-  fileIds: fileIdsSchema,
-});
-export type EditDocumentRequest = z.output<typeof editRequestSchema>;
+const editReferencesSchema = v.object({ revision: revisionSchema, fileIds: fileIdsSchema });
+export type EditDocumentRequest = DocumentFields & v.InferOutput<typeof editReferencesSchema>;
 
-function isExpiryAfterIssue({ issueDate, expiryDate }: DocumentFields): boolean {
-  return (
-    issueDate === null || expiryDate === null || expiryDate > issueDate || !isIsoDate(issueDate)
+export function createDocumentFieldsSchema(
+  today: IsoDate,
+): v.GenericSchema<v.InferInput<typeof fieldsSchema>, DocumentFields> {
+  const hasRequiredExpiry = ({ type, expiryDate }: DocumentFields): boolean =>
+    expiryDate !== null || !requiresExpiryDate(type);
+  const isIssuedByToday = ({ issueDate }: DocumentFields): boolean =>
+    issueDate === null || issueDate <= today;
+  const isExpiryAfterIssue = ({ issueDate, expiryDate }: DocumentFields): boolean =>
+    issueDate === null || expiryDate === null || expiryDate > issueDate;
+
+  return v.pipe(
+    fieldsSchema,
+    v.forward(v.check(hasRequiredExpiry, 'required'), ['expiryDate']),
+    v.forward(v.check(isIssuedByToday, 'issue_date_in_future'), ['issueDate']),
+    v.forward(v.check(isExpiryAfterIssue, 'expiry_not_after_issue'), ['expiryDate']),
   );
 }
 
-function createDateChecks(today: IsoDate): z.core.$ZodCheck<DocumentFields>[] {
-  return [
-    z.refine<DocumentFields>(
-      ({ type, expiryDate }) => expiryDate !== null || !requiresExpiryDate(type),
-      { path: ['expiryDate'], error: 'required' },
-    ),
-    z.refine<DocumentFields>(({ issueDate }) => issueDate === null || issueDate <= today, {
-      path: ['issueDate'],
-      error: 'issue_date_in_future',
-    }),
-    z.refine<DocumentFields>(isExpiryAfterIssue, {
-      path: ['expiryDate'],
-      error: 'expiry_not_after_issue',
-    }),
-  ];
+export function createAddDocumentRequestSchema(
+  today: IsoDate,
+): v.GenericSchema<unknown, AddDocumentRequest> {
+  return v.intersect([createDocumentFieldsSchema(today), addReferencesSchema]);
 }
 
-export function createDocumentFieldsSchema(today: IsoDate): typeof fieldsSchema {
-  return fieldsSchema.check(...createDateChecks(today));
-}
-
-export function createAddDocumentRequestSchema(today: IsoDate): typeof addRequestSchema {
-  return addRequestSchema.check(...createDateChecks(today));
-}
-
-export function createEditDocumentRequestSchema(today: IsoDate): typeof editRequestSchema {
-  return editRequestSchema.check(...createDateChecks(today));
+export function createEditDocumentRequestSchema(
+  today: IsoDate,
+): v.GenericSchema<unknown, EditDocumentRequest> {
+  return v.intersect([createDocumentFieldsSchema(today), editReferencesSchema]);
 }
 
 /** `version` deletes one version and makes the newest remaining one current; `all` deletes the chain. */
-export const deleteDocumentQuerySchema = z.object({
-  scope: z._default(z.enum(['version', 'all']), 'version'),
+export const deleteDocumentQuerySchema = v.object({
+  scope: v.optional(v.picklist(['version', 'all']), 'version'),
 });
-export type DeleteScope = z.output<typeof deleteDocumentQuerySchema>['scope'];
+export type DeleteScope = v.InferOutput<typeof deleteDocumentQuerySchema>['scope'];
 
-export const documentSchema = z.object({
-  id: z.uuid(),
+export const documentSchema = v.object({
+  id: idSchema,
   /** Shared by every version of a document. It equals the `id` of version 1. */
-  chainId: z.uuid(),
-  type: z.enum(DOCUMENT_TYPES),
-  number: z.string(),
-  issueDate: z.nullable(z.iso.date()),
-  expiryDate: z.nullable(z.iso.date()),
-  categories: z.array(z.enum(LICENCE_CATEGORIES)),
-  notes: z.nullable(z.string()),
-  version: z.int(),
-  isCurrent: z.boolean(),
+  chainId: idSchema,
+  type: v.picklist(DOCUMENT_TYPES),
+  number: v.string(),
+  issueDate: v.nullable(isoDateSchema),
+  expiryDate: v.nullable(isoDateSchema),
+  categories: v.array(v.picklist(LICENCE_CATEGORIES)),
+  notes: v.nullable(v.string()),
+  version: integerSchema,
+  isCurrent: v.boolean(),
   /** Starts at 1 and increases with each edit by the driver. A review does not change it. */
-  revision: z.int(),
+  revision: integerSchema,
   /** The decision of the actively linked company; `unreviewed` without an active link. */
-  reviewStatus: z.enum(['unreviewed', 'approved', 'rejected']),
-  reviewReason: z.nullable(z.string()),
+  reviewStatus: v.picklist(['unreviewed', 'approved', 'rejected']),
+  reviewReason: v.nullable(v.string()),
   /** Every decision on this version that the caller may see, newest first. */
-  reviews: z.array(documentReviewSchema),
-  files: z.array(documentFileSchema),
+  reviews: v.array(documentReviewSchema),
+  files: v.array(documentFileSchema),
   /** When `expiryDate` was entered or last corrected. Reminders apply from then on. */
-  expirySetAt: z.iso.datetime(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  expirySetAt: timestampSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
-export type DocumentRecord = z.output<typeof documentSchema>;
+export type DocumentRecord = v.InferOutput<typeof documentSchema>;
 
 /** Holds current and archived versions, so that the history is available offline. */
-export const documentListSchema = z.object({ documents: z.array(documentSchema) });
+export const documentListSchema = v.object({ documents: v.array(documentSchema) });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { isIsoDate, parseDate } from '../dates';
 import { MAX_EMAIL_LENGTH } from '../limits';
 
@@ -9,51 +9,63 @@ export function isStorableText(text: string): boolean {
   return !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
 }
 
-export function createTextSchema(maxLength: number): z.ZodMiniString<string> {
-  return z
-    .string('required')
-    .check(
-      z.trim(),
-      z.normalize(),
-      z.maxLength(maxLength, 'too_long'),
-      z.refine(isStorableText, 'invalid_characters'),
-    );
+export type TextSchema = v.GenericSchema<string>;
+
+export function createTextSchema(maxLength: number): TextSchema {
+  return v.pipe(
+    v.string('required'),
+    v.trim(),
+    v.normalize(),
+    v.maxLength(maxLength, 'too_long'),
+    v.check(isStorableText, 'invalid_characters'),
+  );
 }
 
 /** A required single-line value. Each run of whitespace becomes one space. */
-export function createLineSchema(maxLength: number): z.ZodMiniString<string> {
-  return createTextSchema(maxLength).check(
-    z.overwrite((text) => text.replace(/\s+/g, ' ')),
-    z.minLength(1, 'required'),
+export function createLineSchema(maxLength: number): TextSchema {
+  return v.pipe(
+    createTextSchema(maxLength),
+    v.transform((text) => text.replace(/\s+/g, ' ')),
+    v.nonEmpty('required'),
   );
 }
 
 /** Accepts an absent, null or blank value, and outputs null for each. */
-export function createOptionalSchema(schema: z.ZodMiniString<string>) {
-  return z.pipe(
-    z.nullish(schema),
-    z.transform((text): string | null => text || null),
+export function createOptionalSchema(schema: TextSchema) {
+  return v.nullish(
+    v.pipe(
+      schema,
+      v.transform((text) => text || null),
+    ),
+    '',
   );
 }
 
-export const idSchema = z.uuid().check(z.toLowerCase());
+export const integerSchema = v.pipe(v.number(), v.integer());
+export const isoDateSchema = v.pipe(v.string(), v.isoDate());
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+export const idSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
+export const revisionSchema = v.pipe(integerSchema, v.minValue(1), v.maxValue(MAX_INT32));
 
-export const revisionSchema = z.int().check(z.gte(1), z.lte(MAX_INT32));
+/** A non-negative integer in a URL or an environment variable. */
+export const integerTextSchema = v.pipe(v.string(), v.digits(), v.toNumber());
 
-export const emailSchema = z
-  .string('required')
-  .check(
-    z.trim(),
-    z.toLowerCase(),
-    z.minLength(1, 'required'),
-    z.maxLength(MAX_EMAIL_LENGTH, { error: 'too_long', abort: true }),
-    z.regex(z.regexes.email, 'invalid_email'),
-  );
+export const emailSchema = v.pipe(
+  v.string('required'),
+  v.trim(),
+  v.toLowerCase(),
+  v.nonEmpty('required'),
+  v.maxLength(MAX_EMAIL_LENGTH, 'too_long'),
+  v.rfcEmail('invalid_email'),
+  // RFC 5322 allows a domain without a dot, which in practice is a typing error.
+  v.regex(/\.[a-z0-9-]{2,63}$/, 'invalid_email'),
+);
 
 export const optionalDateSchema = createOptionalSchema(
-  z.string('invalid_date').check(
-    z.trim(),
-    z.overwrite((text) => parseDate(text) ?? text),
-    z.refine((text) => text === '' || isIsoDate(text), 'invalid_date'),
+  v.pipe(
+    v.string('invalid_date'),
+    v.trim(),
+    v.transform((text) => parseDate(text) ?? text),
+    v.check((text) => text === '' || isIsoDate(text), 'invalid_date'),
   ),
 );

@@ -1,19 +1,21 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { FILE_MIME_TYPES } from '../fileTypes';
+import { idSchema, integerSchema } from './fields';
 
-export const uploadedFileSchema = z.object({
-  id: z.uuid(),
-  mime: z.enum(FILE_MIME_TYPES),
-  sizeBytes: z.int(),
+export const uploadedFileSchema = v.object({
+  id: idSchema,
+  mime: v.picklist(FILE_MIME_TYPES),
+  sizeBytes: integerSchema,
   /** The number of pages inside a PDF; null for an image. */
-  pdfPageCount: z.nullable(z.int()),
+  pdfPageCount: v.nullable(integerSchema),
 });
-export type UploadedFile = z.output<typeof uploadedFileSchema>;
+export type UploadedFile = v.InferOutput<typeof uploadedFileSchema>;
 
-export const documentFileSchema = z.extend(uploadedFileSchema, {
+export const documentFileSchema = v.object({
+  ...uploadedFileSchema.entries,
   /** The 1-based position of the file in its document. */
-  page: z.int(),
+  page: integerSchema,
   /** Relative to the API's base URL. */
-  url: z.string(),
+  url: v.string(),
 });
-export type DocumentFile = z.output<typeof documentFileSchema>;
+export type DocumentFile = v.InferOutput<typeof documentFileSchema>;

@@ -1,10 +1,17 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { DOCUMENT_TYPES, MANDATORY_TYPE_OPTIONS } from '../documentTypes';
 import { GAUGE_COLORS, REQUIREMENT_STATUSES } from '../gauge';
 import { MAX_NAME_LENGTH } from '../limits';
 import { ACTIVE_LINK_STATUSES } from './companyLink';
 import { documentSchema } from './documents';
-import { createTextSchema } from './fields';
+import {
+  createTextSchema,
+  idSchema,
+  integerSchema,
+  integerTextSchema,
+  isoDateSchema,
+  timestampSchema,
+} from './fields';
 import { profileSchema } from './profile';
 
 const MAX_OFFSET = 1_000_000;
@@ -13,81 +20,84 @@ const MAX_OFFSET = 1_000_000;
 export const DRIVER_FILTERS = ['all', 'pending', 'not_in_order', 'expiring', 'valid'] as const;
 export type DriverFilter = (typeof DRIVER_FILTERS)[number];
 
-const driverCountsSchema = z.record(z.enum(DRIVER_FILTERS), z.int());
+const driverCountsSchema = v.object(v.entriesFromList(DRIVER_FILTERS, integerSchema));
 
-export const paginationQuerySchema = z.object({
-  offset: z._default(z.coerce.number().check(z.int(), z.gte(0), z.lte(MAX_OFFSET)), 0),
+export const paginationQuerySchema = v.object({
+  offset: v.optional(v.pipe(integerTextSchema, v.maxValue(MAX_OFFSET)), '0'),
 });
 
-export const driverListQuerySchema = z.extend(paginationQuerySchema, {
-  filter: z._default(z.enum(DRIVER_FILTERS), 'all'),
-  search: z._default(createTextSchema(MAX_NAME_LENGTH), ''),
+export const driverListQuerySchema = v.object({
+  ...paginationQuerySchema.entries,
+  filter: v.optional(v.picklist(DRIVER_FILTERS), 'all'),
+  search: v.optional(createTextSchema(MAX_NAME_LENGTH), ''),
 });
-export type DriverListQuery = z.output<typeof driverListQuerySchema>;
+export type DriverListQuery = v.InferOutput<typeof driverListQuerySchema>;
 
-const fleetDriverSchema = z.object({
-  id: z.uuid(),
-  fullName: z.string(),
-  linkStatus: z.enum(ACTIVE_LINK_STATUSES),
-  validCount: z.int(),
-  totalCount: z.int(),
-  color: z.enum(GAUGE_COLORS),
-  requirements: z.array(
-    z.object({
-      type: z.enum(MANDATORY_TYPE_OPTIONS),
-      status: z.enum(REQUIREMENT_STATUSES),
-      expiryDate: z.nullable(z.iso.date()),
+const fleetDriverSchema = v.object({
+  id: idSchema,
+  fullName: v.string(),
+  linkStatus: v.picklist(ACTIVE_LINK_STATUSES),
+  validCount: integerSchema,
+  totalCount: integerSchema,
+  color: v.picklist(GAUGE_COLORS),
+  requirements: v.array(
+    v.object({
+      type: v.picklist(MANDATORY_TYPE_OPTIONS),
+      status: v.picklist(REQUIREMENT_STATUSES),
+      expiryDate: v.nullable(isoDateSchema),
     }),
   ),
-  unreviewedCount: z.int(),
+  unreviewedCount: integerSchema,
 });
-export type FleetDriver = z.output<typeof fleetDriverSchema>;
+export type FleetDriver = v.InferOutput<typeof fleetDriverSchema>;
 
-export const driverPageSchema = z.object({
+export const driverPageSchema = v.object({
   /** Worst gauge first. */
-  drivers: z.array(fleetDriverSchema),
+  drivers: v.array(fleetDriverSchema),
   /** For each filter, the number of drivers that match it and the search. */
   driverCounts: driverCountsSchema,
-  nextOffset: z.nullable(z.int()),
+  nextOffset: v.nullable(integerSchema),
 });
-export type DriverPage = z.output<typeof driverPageSchema>;
+export type DriverPage = v.InferOutput<typeof driverPageSchema>;
 
-export const driverDetailSchema = z.object({
+export const driverDetailSchema = v.object({
   profile: profileSchema,
-  link: z.object({
-    status: z.enum(ACTIVE_LINK_STATUSES),
+  link: v.object({
+    status: v.picklist(ACTIVE_LINK_STATUSES),
     /** Changes when the driver applies again or edits the name or national ID. */
-    revision: z.int(),
-    selfieFileId: z.uuid(),
-    requestedAt: z.iso.datetime(),
-    decidedAt: z.nullable(z.iso.datetime()),
+    revision: integerSchema,
+    selfieFileId: idSchema,
+    requestedAt: timestampSchema,
+    decidedAt: v.nullable(timestampSchema),
   }),
   /** Current and archived versions. */
-  documents: z.array(documentSchema),
+  documents: v.array(documentSchema),
 });
-export type DriverDetail = z.output<typeof driverDetailSchema>;
+export type DriverDetail = v.InferOutput<typeof driverDetailSchema>;
 
-const fleetDocumentSchema = z.object({
-  documentId: z.uuid(),
-  type: z.enum(DOCUMENT_TYPES),
-  driverId: z.uuid(),
-  driverName: z.string(),
+const fleetDocumentSchema = v.object({
+  documentId: idSchema,
+  type: v.picklist(DOCUMENT_TYPES),
+  driverId: idSchema,
+  driverName: v.string(),
 });
 
-export const fleetOverviewSchema = z.object({
+export const fleetOverviewSchema = v.object({
   driverCounts: driverCountsSchema,
-  unreviewedCount: z.int(),
+  unreviewedCount: integerSchema,
   /** The nearest expiries within the 60-day window, soonest first. */
-  upcomingExpiries: z.array(z.extend(fleetDocumentSchema, { expiryDate: z.iso.date() })),
+  upcomingExpiries: v.array(
+    v.object({ ...fleetDocumentSchema.entries, expiryDate: isoDateSchema }),
+  ),
   /** For each type, the number of drivers who hold one that is neither expired nor rejected. */
-  holderCounts: z.record(z.enum(MANDATORY_TYPE_OPTIONS), z.int()),
+  holderCounts: v.object(v.entriesFromList(MANDATORY_TYPE_OPTIONS, integerSchema)),
 });
-export type FleetOverview = z.output<typeof fleetOverviewSchema>;
+export type FleetOverview = v.InferOutput<typeof fleetOverviewSchema>;
 
-export const reviewQueuePageSchema = z.object({
+export const reviewQueuePageSchema = v.object({
   /** Current unreviewed documents, oldest first. */
-  items: z.array(z.extend(fleetDocumentSchema, { submittedAt: z.iso.datetime() })),
-  totalCount: z.int(),
-  nextOffset: z.nullable(z.int()),
+  items: v.array(v.object({ ...fleetDocumentSchema.entries, submittedAt: timestampSchema })),
+  totalCount: integerSchema,
+  nextOffset: v.nullable(integerSchema),
 });
-export type ReviewQueuePage = z.output<typeof reviewQueuePageSchema>;
+export type ReviewQueuePage = v.InferOutput<typeof reviewQueuePageSchema>;

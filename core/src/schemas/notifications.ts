@@ -1,29 +1,31 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { DEFAULT_TIME_ZONE, LANGUAGES } from '../dates';
 import { DOCUMENT_TYPES } from '../documentTypes';
-import { createLineSchema } from './fields';
+import {
+  createLineSchema,
+  idSchema,
+  integerSchema,
+  isoDateSchema,
+  timestampSchema,
+} from './fields';
 
 const MAX_TIME_ZONE_LENGTH = 64;
 const MAX_PUSH_TOKEN_LENGTH = 256;
 
 export const LEAD_DAY_OPTIONS: readonly number[] = [90, 60, 30, 15, 7, 1];
 
-export const notificationPrefsSchema = z.object({
-  pushEnabled: z.boolean(),
-  emailEnabled: z.boolean(),
-  leadDays: z.pipe(
-    z.array(
-      z
-        .int('unknown_lead_day')
-        .check(z.refine((leadDay) => LEAD_DAY_OPTIONS.includes(leadDay), 'unknown_lead_day')),
-    ),
-    z.transform((leadDays) => LEAD_DAY_OPTIONS.filter((option) => leadDays.includes(option))),
+export const notificationPrefsSchema = v.object({
+  pushEnabled: v.boolean(),
+  emailEnabled: v.boolean(),
+  leadDays: v.pipe(
+    v.array(v.picklist(LEAD_DAY_OPTIONS, 'unknown_lead_day')),
+    v.transform((leadDays) => LEAD_DAY_OPTIONS.filter((option) => leadDays.includes(option))),
   ),
   /** An IANA name. The server checks it, because the app ships no time zone database. */
   timeZone: createLineSchema(MAX_TIME_ZONE_LENGTH),
-  language: z.enum(LANGUAGES),
+  language: v.picklist(LANGUAGES),
 });
-export type NotificationPrefs = z.output<typeof notificationPrefsSchema>;
+export type NotificationPrefs = v.InferOutput<typeof notificationPrefsSchema>;
 
 export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
   pushEnabled: true,
@@ -33,36 +35,39 @@ export const DEFAULT_NOTIFICATION_PREFS: NotificationPrefs = {
   language: 'es',
 };
 
-export const deviceRegistrationSchema = z.object({
+export const deviceRegistrationSchema = v.object({
   pushToken: createLineSchema(MAX_PUSH_TOKEN_LENGTH),
-  platform: z.enum(['android', 'ios']),
+  platform: v.picklist(['android', 'ios']),
 });
-export type DeviceRegistration = z.output<typeof deviceRegistrationSchema>;
+export type DeviceRegistration = v.InferOutput<typeof deviceRegistrationSchema>;
 
 /** A phone shows each `key` once, whether it came from the server or from its own schedule. */
-const noticeBaseSchema = z.object({ id: z.uuid(), key: z.string(), createdAt: z.iso.datetime() });
+const noticeBaseSchema = v.object({ id: idSchema, key: v.string(), createdAt: timestampSchema });
 
-const noticeSchema = z.union([
-  z.extend(noticeBaseSchema, {
-    kind: z.literal('reminder'),
-    documentId: z.uuid(),
-    documentType: z.enum(DOCUMENT_TYPES),
-    expiryDate: z.iso.date(),
+const noticeSchema = v.union([
+  v.object({
+    ...noticeBaseSchema.entries,
+    kind: v.literal('reminder'),
+    documentId: idSchema,
+    documentType: v.picklist(DOCUMENT_TYPES),
+    expiryDate: isoDateSchema,
     /** -1 for the notice sent on the day after expiry. */
-    leadDay: z.int(),
+    leadDay: integerSchema,
   }),
-  z.extend(noticeBaseSchema, {
-    kind: z.enum(['document_approved', 'document_rejected']),
-    documentId: z.uuid(),
-    documentType: z.enum(DOCUMENT_TYPES),
-    companyName: z.string(),
+  v.object({
+    ...noticeBaseSchema.entries,
+    kind: v.picklist(['document_approved', 'document_rejected']),
+    documentId: idSchema,
+    documentType: v.picklist(DOCUMENT_TYPES),
+    companyName: v.string(),
   }),
-  z.extend(noticeBaseSchema, {
-    kind: z.enum(['link_approved', 'link_rejected', 'link_removed']),
-    documentId: z.null(),
-    companyName: z.string(),
+  v.object({
+    ...noticeBaseSchema.entries,
+    kind: v.picklist(['link_approved', 'link_rejected', 'link_removed']),
+    documentId: v.null(),
+    companyName: v.string(),
   }),
 ]);
-export type Notice = z.output<typeof noticeSchema>;
+export type Notice = v.InferOutput<typeof noticeSchema>;
 
-export const noticeListSchema = z.object({ notices: z.array(noticeSchema) });
+export const noticeListSchema = v.object({ notices: v.array(noticeSchema) });

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { expect, it } from 'vitest';
 import { getFieldErrors } from '../errors';
 import { createProfileRequestSchema } from './profile';
@@ -29,7 +30,7 @@ it.each([
   ['fullName', 'Ana Mun\u0303oz', 'Ana Muñoz'],
   ['fullName', '<b>Ana</b>', '<b>Ana</b>'],
 ])('normalizes %s %j to %j', (fieldName, input, expected) => {
-  expect(schema.parse({ ...VALID_PROFILE, [fieldName]: input })[fieldName]).toBe(expected);
+  expect(v.parse(schema, { ...VALID_PROFILE, [fieldName]: input })[fieldName]).toBe(expected);
 });
 
 it.each([
@@ -45,6 +46,6 @@ it.each([
   ['fullName', 'Ana\0', 'invalid_characters'],
   ['employment', undefined, 'required'],
 ])('rejects %s %j with %s', (fieldName, input, expectedCode) => {
-  const { error } = schema.safeParse({ ...VALID_PROFILE, [fieldName]: input });
-  expect(getFieldErrors(error)).toEqual({ [fieldName]: expectedCode });
+  const { issues } = v.safeParse(schema, { ...VALID_PROFILE, [fieldName]: input });
+  expect(getFieldErrors(issues)).toEqual({ [fieldName]: expectedCode });
 });

@@ -1,5 +1,5 @@
-import * as z from 'zod/mini';
-import { isIsoDate, parseBirthDate, type IsoDate } from '../dates';
+import * as v from 'valibot';
+import { parseBirthDate, type IsoDate } from '../dates';
 import {
   hasSpanishIdFormat,
   isValidSpanishId,
@@ -7,59 +7,61 @@ import {
   parsePhoneNumber,
 } from '../identifiers';
 import { MAX_ADDRESS_LENGTH, MAX_ID_LENGTH, MAX_NAME_LENGTH, MIN_ID_LENGTH } from '../limits';
-import { createLineSchema, emailSchema, isStorableText } from './fields';
+import { createLineSchema, emailSchema, isoDateSchema, isStorableText } from './fields';
 
 export const EMPLOYMENT_TYPES = ['self_employed', 'fleet'] as const;
 
-export const profileSchema = z.object({
-  fullName: z.string(),
-  nationalId: z.string(),
-  birthDate: z.iso.date(),
-  taxId: z.string(),
-  taxAddress: z.string(),
-  phone: z.string(),
-  contactEmail: z.string(),
-  employment: z.enum(EMPLOYMENT_TYPES),
+export const profileSchema = v.object({
+  fullName: v.string(),
+  nationalId: v.string(),
+  birthDate: isoDateSchema,
+  taxId: v.string(),
+  taxAddress: v.string(),
+  phone: v.string(),
+  contactEmail: v.string(),
+  employment: v.picklist(EMPLOYMENT_TYPES),
 });
-export type Profile = z.output<typeof profileSchema>;
+export type Profile = v.InferOutput<typeof profileSchema>;
 
-export const taxIdSchema = z
-  .string('required')
-  .check(
-    z.overwrite(normalizeIdentifier),
-    z.minLength(1, 'required'),
-    z.minLength(MIN_ID_LENGTH, 'id_length'),
-    z.maxLength(MAX_ID_LENGTH, 'id_length'),
-    z.refine(isStorableText, 'invalid_characters'),
-  );
-
-const nationalIdSchema = taxIdSchema.check(
-  z.refine((id) => !hasSpanishIdFormat(id) || isValidSpanishId(id), 'id_check_letter'),
+export const taxIdSchema = v.pipe(
+  v.string('required'),
+  v.transform(normalizeIdentifier),
+  v.nonEmpty('required'),
+  v.minLength(MIN_ID_LENGTH, 'id_length'),
+  v.maxLength(MAX_ID_LENGTH, 'id_length'),
+  v.check(isStorableText, 'invalid_characters'),
 );
 
-const phoneSchema = z.string('required').check(
-  z.trim(),
-  z.minLength(1, 'required'),
-  z.overwrite((text) => parsePhoneNumber(text) ?? text),
-  z.refine((text) => parsePhoneNumber(text) !== null, 'invalid_phone'),
+const nationalIdSchema = v.pipe(
+  taxIdSchema,
+  v.check((id) => !hasSpanishIdFormat(id) || isValidSpanishId(id), 'id_check_letter'),
 );
 
-export function createProfileRequestSchema(today: IsoDate): z.ZodMiniType<Profile, Profile> {
-  return z.object({
+const phoneSchema = v.pipe(
+  v.string('required'),
+  v.trim(),
+  v.nonEmpty('required'),
+  v.transform(parsePhoneNumber),
+  v.string('invalid_phone'),
+);
+
+export function createProfileRequestSchema(today: IsoDate): v.GenericSchema<Profile> {
+  return v.object({
     fullName: createLineSchema(MAX_NAME_LENGTH),
     nationalId: nationalIdSchema,
-    birthDate: z.string('required').check(
-      z.trim(),
-      z.minLength(1, 'required'),
-      z.overwrite((text) => parseBirthDate(text, today) ?? text),
-      z.refine(isIsoDate, 'invalid_date'),
-      z.refine((date) => date < today, 'birth_date_not_past'),
+    birthDate: v.pipe(
+      v.string('required'),
+      v.trim(),
+      v.nonEmpty('required'),
+      v.transform((text) => parseBirthDate(text, today)),
+      v.string('invalid_date'),
+      v.check((date) => date < today, 'birth_date_not_past'),
     ),
     taxId: taxIdSchema,
     taxAddress: createLineSchema(MAX_ADDRESS_LENGTH),
     phone: phoneSchema,
     contactEmail: emailSchema,
-    employment: z.enum(EMPLOYMENT_TYPES, 'required'),
+    employment: v.picklist(EMPLOYMENT_TYPES, 'required'),
   });
 }
 

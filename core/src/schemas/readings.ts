@@ -1,13 +1,14 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { CARD_TYPES, LICENCE_CATEGORIES } from '../documentTypes';
+import { isoDateSchema } from './fields';
 
 /** A region of the submitted image. Each value is a fraction of the image's width or height. */
-const boxSchema = z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() });
-export type ImageBox = z.output<typeof boxSchema>;
+const boxSchema = v.object({ x: v.number(), y: v.number(), width: v.number(), height: v.number() });
+export type ImageBox = v.InferOutput<typeof boxSchema>;
 
 /** The clockwise rotation that makes the text in a box upright. */
-const rotationSchema = z.literal([0, 90, 180, 270]);
-export type BoxRotation = z.output<typeof rotationSchema>;
+const rotationSchema = v.picklist([0, 90, 180, 270]);
+export type BoxRotation = v.InferOutput<typeof rotationSchema>;
 
 /** A value read from a PDF has no `box` and no `rotationDegrees`. */
 export interface FieldReading<Value> {
@@ -16,36 +17,36 @@ export interface FieldReading<Value> {
   rotationDegrees?: BoxRotation;
 }
 
-function createFieldReadingSchema<T extends z.ZodMiniType>(valueSchema: T) {
-  return z.optional(
-    z.object({
+function createFieldReadingSchema<T extends v.GenericSchema>(valueSchema: T) {
+  return v.optional(
+    v.object({
       value: valueSchema,
-      box: z.optional(boxSchema),
-      rotationDegrees: z.optional(rotationSchema),
+      box: v.optional(boxSchema),
+      rotationDegrees: v.optional(rotationSchema),
     }),
   );
 }
 
 /** A filled row of the table on a licence's back. A cell that is not legible is absent. */
-const categoryRowSchema = z.object({
-  category: z.optional(z.enum(LICENCE_CATEGORIES)),
-  expiryDate: createFieldReadingSchema(z.iso.date()),
+const categoryRowSchema = v.object({
+  category: v.optional(v.picklist(LICENCE_CATEGORIES)),
+  expiryDate: createFieldReadingSchema(isoDateSchema),
 });
-export type CategoryRow = z.output<typeof categoryRowSchema>;
+export type CategoryRow = v.InferOutput<typeof categoryRowSchema>;
 
 /** The text field that accompanies the multipart `file`. */
-export const readingRequestSchema = z.object({ type: z.enum(CARD_TYPES) });
+export const readingRequestSchema = v.object({ type: v.picklist(CARD_TYPES) });
 
-export const pageReadingSchema = z.object({
+export const pageReadingSchema = v.object({
   /** The type that the page shows, which can differ from the requested type. */
-  type: createFieldReadingSchema(z.enum(CARD_TYPES)),
-  number: createFieldReadingSchema(z.string()),
-  issueDate: createFieldReadingSchema(z.iso.date()),
+  type: createFieldReadingSchema(v.picklist(CARD_TYPES)),
+  number: createFieldReadingSchema(v.string()),
+  issueDate: createFieldReadingSchema(isoDateSchema),
   /** The expiry according to this page alone. `mergeReadings` gives the document's. */
-  expiryDate: createFieldReadingSchema(z.iso.date()),
-  categories: createFieldReadingSchema(z.array(z.enum(LICENCE_CATEGORIES))),
-  categoryRows: z.optional(z.array(categoryRowSchema)),
+  expiryDate: createFieldReadingSchema(isoDateSchema),
+  categories: createFieldReadingSchema(v.array(v.picklist(LICENCE_CATEGORIES))),
+  categoryRows: v.optional(v.array(categoryRowSchema)),
   /** The earliest date beside Union code 95, which records the CAP. */
-  code95Date: createFieldReadingSchema(z.iso.date()),
+  code95Date: createFieldReadingSchema(isoDateSchema),
 });
-export type PageReading = z.output<typeof pageReadingSchema>;
+export type PageReading = v.InferOutput<typeof pageReadingSchema>;

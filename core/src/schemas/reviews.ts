@@ -1,31 +1,30 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { MAX_REASON_LENGTH } from '../limits';
-import { createOptionalSchema, createTextSchema, revisionSchema } from './fields';
+import { createOptionalSchema, createTextSchema, revisionSchema, timestampSchema } from './fields';
 
-const decisionSchema = z.enum(['approved', 'rejected']);
-export type ReviewDecision = z.output<typeof decisionSchema>;
+const decisionSchema = v.picklist(['approved', 'rejected']);
+export type ReviewDecision = v.InferOutput<typeof decisionSchema>;
 
 /** A decision on a document or a link. `revision` is the one that the reviewer saw. */
-export const reviewRequestSchema = z
-  .object({
+export const reviewRequestSchema = v.pipe(
+  v.object({
     decision: decisionSchema,
     reason: createOptionalSchema(createTextSchema(MAX_REASON_LENGTH)),
     revision: revisionSchema,
-  })
-  .check(
-    z.refine(({ decision, reason }) => decision === 'approved' || reason !== null, {
-      path: ['reason'],
-      error: 'required',
-    }),
-  );
-export type ReviewRequest = z.output<typeof reviewRequestSchema>;
+  }),
+  v.forward(
+    v.check(({ decision, reason }) => decision === 'approved' || reason !== null, 'required'),
+    ['reason'],
+  ),
+);
+export type ReviewRequest = v.InferOutput<typeof reviewRequestSchema>;
 
-export const documentReviewSchema = z.object({
+export const documentReviewSchema = v.object({
   decision: decisionSchema,
-  reason: z.nullable(z.string()),
-  companyName: z.string(),
+  reason: v.nullable(v.string()),
+  companyName: v.string(),
   /** Null once the reviewer's account is deleted. */
-  reviewerEmail: z.nullable(z.string()),
-  decidedAt: z.iso.datetime(),
+  reviewerEmail: v.nullable(v.string()),
+  decidedAt: timestampSchema,
 });
-export type DocumentReview = z.output<typeof documentReviewSchema>;
+export type DocumentReview = v.InferOutput<typeof documentReviewSchema>;

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { integerTextSchema } from '@vigenta/core';
 import type { LevelWithSilent } from 'pino';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -22,37 +23,66 @@ export interface Settings {
 
 type Environment = Record<string, string | undefined>;
 
-const databaseEnvironmentSchema = z.object({
-  DATABASE_URL: z
-    .string('must be set, such as postgres://user:password@host:5432/vigenta')
-    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+/** Reports every failure of `schema` as `message`, which never includes the value. */
+function defineSetting<T>(
+  schema: v.GenericSchema<string, T>,
+  message: string,
+  defaultValue = '',
+): v.GenericSchema<string | undefined, T> {
+  return v.optional(v.config(schema, { message, abortPipeEarly: true }), defaultValue);
+}
+
+const databaseEnvironmentSchema = v.object({
+  DATABASE_URL: defineSetting(
+    v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//)),
+    'must be a URL such as postgres://user:password@host:5432/vigenta',
+  ),
 });
 
-const environmentSchema = databaseEnvironmentSchema.extend({
-  DATABASE_POOL_SIZE: z.coerce.number('must be an integer of at least 4').int().min(4).default(10),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    error: 'must be a URL such as smtps://user:password@host:465',
-  }),
-  MAIL_FROM: z.string('must be the sender address of outgoing mail').includes('@'),
-  FILES_DIR: z.string('must be the directory that stores uploaded files'),
-  TOKEN_SECRET: z
-    .string(`must have at least ${MIN_SECRET_LENGTH} characters (openssl rand -hex 32)`)
-    .min(MIN_SECRET_LENGTH),
-  HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
-  LOG_LEVEL: z.enum(['info', 'warn', 'error'], 'must be info, warn or error').default('info'),
-  TLS_CERT_FILE: z.string().optional(),
-  TLS_KEY_FILE: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
+const environmentSchema = v.object({
+  ...databaseEnvironmentSchema.entries,
+  DATABASE_POOL_SIZE: defineSetting(
+    v.pipe(integerTextSchema, v.minValue(4)),
+    'must be an integer of at least 4',
+    '10',
+  ),
+  SMTP_URL: defineSetting(
+    v.pipe(v.string(), v.url(), v.regex(/^smtps?:/)),
+    'must be a URL such as smtps://user:password@host:465',
+  ),
+  MAIL_FROM: defineSetting(
+    v.pipe(v.string(), v.includes('@')),
+    'must be the sender address of outgoing mail',
+  ),
+  FILES_DIR: defineSetting(
+    v.pipe(v.string(), v.nonEmpty()),
+    'must be the directory that stores uploaded files',
+  ),
+  TOKEN_SECRET: defineSetting(
+    v.pipe(v.string(), v.minLength(MIN_SECRET_LENGTH)),
+    `must have at least ${MIN_SECRET_LENGTH} characters (openssl rand -hex 32)`,
+  ),
+  HOST: v.optional(v.string(), '0.0.0.0'),
+  PORT: defineSetting(
+    v.pipe(integerTextSchema, v.maxValue(65_535)),
+    'must be a port number',
+    '3000',
+  ),
+  LOG_LEVEL: v.optional(
+    v.picklist(['info', 'warn', 'error'], 'must be info, warn or error'),
+    'info',
+  ),
+  TLS_CERT_FILE: v.optional(v.string()),
+  TLS_KEY_FILE: v.optional(v.string()),
+  TRUST_PROXY: v.optional(v.string()),
 });
 
-function parseEnvironment<T>(schema: z.ZodType<T>, environment: Environment): T {
+function parseEnvironment<T>(schema: v.GenericSchema<unknown, T>, environment: Environment): T {
   // A line such as `PORT=` in .env leaves the variable unset.
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
-  if (result.success) return result.data;
-  const messages = result.error.issues.map((issue) => `${issue.path.join()} ${issue.message}`);
+  const result = v.safeParse(schema, Object.fromEntries(nonEmptyEntries));
+  if (result.success) return result.output;
+  const messages = result.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}`);
   throw new Error(`Invalid settings (see .env.example): ${messages.join('; ')}.`);
 }
 

@@ -1,5 +1,5 @@
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse, AxiosResponseHeaders } from 'axios';
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Network } from '../../device/system';
 import { ApiError } from '../apiError';
 import type { TransferOptions } from '../backend';
@@ -27,7 +27,7 @@ interface HttpRequest extends TransferOptions {
 
 /** Each method verifies that the response is the API's, and rejects with an `ApiError`. */
 export interface HttpClient {
-  requestJson<T>(schema: z.ZodMiniType<T>, request: HttpRequest): Promise<T>;
+  requestJson<T>(schema: v.GenericSchema<unknown, T>, request: HttpRequest): Promise<T>;
   requestEmpty(request: HttpRequest): Promise<void>;
   requestFile(url: string, options?: TransferOptions): Promise<{ bytes: Uint8Array; mime: string }>;
 }
@@ -82,9 +82,9 @@ export function createHttpClient(
   return {
     async requestJson(schema, request) {
       const { data, status } = await sendRequest(request);
-      const body = schema.safeParse(data);
+      const body = v.safeParse(schema, data);
       if (!body.success) throw createUnexpectedResponseError(status);
-      return body.data;
+      return body.output;
     },
     async requestEmpty(request) {
       const { status } = await sendRequest(request);

@@ -7,11 +7,11 @@ import {
   type ReviewRequest,
 } from '@vigenta/core';
 import { fromByteArray } from 'base64-js';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { ImageRequest, ReviewApi } from '../backend';
 import type { HttpClient } from './httpClient';
 
-const jsonObjectSchema = z.object({});
+const jsonObjectSchema = v.object({});
 
 function getImageUrl({ fileId, variant }: ImageRequest): string {
   if (variant === 'original') return `/files/${fileId}`;

@@ -1,5 +1,6 @@
 import { ERROR_STATUS_BY_CODE, errorBodySchema } from '@vigenta/core';
 import { isAxiosError } from 'axios';
+import * as v from 'valibot';
 import { ApiError } from '../apiError';
 
 /** The result omits the axios error, because its request config contains the tokens. */
@@ -9,9 +10,9 @@ export function toApiError(error: unknown): ApiError {
     return new ApiError('network_unavailable', `The request got no response: ${String(error)}`);
   }
   const { status, data } = error.response;
-  const errorBody = errorBodySchema.safeParse(data);
+  const errorBody = v.safeParse(errorBodySchema, data);
   if (errorBody.success) {
-    const { code, message, ...details } = errorBody.data;
+    const { code, message, ...details } = errorBody.output;
     return new ApiError(code, message, details);
   }
   if (status === ERROR_STATUS_BY_CODE.file_too_large) {

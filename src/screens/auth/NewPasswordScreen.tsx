@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { signUpRequestSchema } from '@vigenta/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -22,7 +22,7 @@ export function NewPasswordScreen({
   const sendOtp = useSendOtp();
   const purpose = route.name === 'CreateAccount' ? 'signUp' : 'passwordReset';
   const form = useForm({
-    resolver: zodResolver(signUpRequestSchema),
+    resolver: valibotResolver(signUpRequestSchema),
     defaultValues: { email: route.params.email, password: '' },
   });
   useDiscardGuard(form.formState.isDirty);

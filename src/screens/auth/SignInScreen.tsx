@@ -1,9 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { emailSchema, signInRequestSchema } from '@vigenta/core';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import * as v from 'valibot';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { WrapRow } from '../../components/Flex';
@@ -30,7 +31,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const session = useAppSelector((state) => state.session);
   const [isSendingOtp, setIsSendingOtp] = useState(false);
   const form = useForm({
-    resolver: zodResolver(signInRequestSchema),
+    resolver: valibotResolver(signInRequestSchema),
     defaultValues: { email: session.user?.email ?? '', password: '' },
   });
   const submission = useFormSubmit(form, async (request) => {
@@ -42,7 +43,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     if (!(await form.trigger('email', { shouldFocus: true }))) return;
     const challenge: OtpChallenge = {
       purpose: 'signIn',
-      email: emailSchema.parse(form.getValues('email')),
+      email: v.parse(emailSchema, form.getValues('email')),
     };
     setIsSendingOtp(true);
     await sendOtp(challenge).then(() => navigation.navigate('VerifyCode', challenge), showError);

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { OTP_LENGTH, otpVerifyRequestSchema } from '@vigenta/core';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -22,7 +22,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactEle
   const dispatch = useAppDispatch();
   const { email, password } = route.params;
   const form = useForm({
-    resolver: zodResolver(otpVerifyRequestSchema),
+    resolver: valibotResolver(otpVerifyRequestSchema),
     defaultValues: { email, password, code: '' },
     reValidateMode: 'onSubmit',
   });

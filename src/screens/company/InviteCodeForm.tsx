@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { inviteCodeRequestSchema } from '@vigenta/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -15,7 +15,7 @@ export function InviteCodeForm(): ReactElement {
   const navigation = useAppNavigation();
   const [previewCompany] = usePreviewCompanyMutation();
   const form = useForm({
-    resolver: zodResolver(inviteCodeRequestSchema),
+    resolver: valibotResolver(inviteCodeRequestSchema),
     defaultValues: { inviteCode: '' },
   });
   const submission = useFormSubmit(form, async ({ inviteCode }) => {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { createProfileRequestSchema, formatPhoneNumber, type Profile } from '@vigenta/core';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -11,7 +11,7 @@ export function useProfileForm(): UseFormReturn<Profile> {
   const profile = useAppSelector((state) => state.accountCache.profile);
   const accountEmail = useAppSelector((state) => state.session.user?.email);
   return useForm<Profile>({
-    resolver: zodResolver(createProfileRequestSchema(today)),
+    resolver: valibotResolver(createProfileRequestSchema(today)),
     defaultValues: profile
       ? {
           ...profile,

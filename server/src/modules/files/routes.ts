@@ -1,5 +1,5 @@
-import { FILE_MIME_TYPES, uploadedFileSchema } from '@vigenta/core';
-import * as z from 'zod/mini';
+import { FILE_MIME_TYPES, integerTextSchema, uploadedFileSchema } from '@vigenta/core';
+import * as v from 'valibot';
 import { defineRoute, idParamsSchema } from '../../platform/http/route';
 import { getFileContent, getPdfPage, getThumbnail } from './downloads';
 import { storeUpload } from './uploads';
@@ -37,7 +37,7 @@ export const fileRoutes = [
     path: '/files/:id/pages/:page',
     summary: 'Render one page of a PDF, counted from 1',
     access: 'user',
-    params: z.extend(idParamsSchema, { page: z.coerce.number().check(z.int(), z.gte(1)) }),
+    params: v.object({ ...idParamsSchema.entries, page: v.pipe(integerTextSchema, v.minValue(1)) }),
     response: { status: 200, mimeTypes: ['image/jpeg'] },
     handle: (context, { caller, params }) =>
       getPdfPage(context, caller.userId, params.id, params.page),

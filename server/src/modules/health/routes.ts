@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { defineRoute } from '../../platform/http/route';
 
 export const healthRoutes = [
@@ -7,7 +7,7 @@ export const healthRoutes = [
     path: '/health',
     summary: 'Check that the database answers',
     access: 'public',
-    response: { status: 200, schema: z.object({ status: z.string() }) },
+    response: { status: 200, schema: v.object({ status: v.string() }) },
     async handle({ database }) {
       await database.query('SELECT 1');
       return { status: 'ok' };

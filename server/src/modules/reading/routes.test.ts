@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { CARD_TYPES, mergeReadings, pageReadingSchema } from '@vigenta/core';
 import sharp from 'sharp';
+import * as v from 'valibot';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createSampleCard, renderCardSvg } from '../../../../dev/samples';
 import { createCardScanPdf, createCardTextPdf } from '../../../../dev/samples/cardPdf';
@@ -55,7 +56,7 @@ function postReading(type, file, user = driver) {
 async function readPage(type, file) {
   const response = await postReading(type, file);
   expect(response.status).toBe(200);
-  return pageReadingSchema.parse(response.body);
+  return v.parse(pageReadingSchema, response.body);
 }
 
 describe('a photo', () => {

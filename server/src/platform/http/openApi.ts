@@ -1,33 +1,29 @@
 import { STATUS_CODES } from 'node:http';
+import { toJsonSchema, type JsonSchema } from '@valibot/to-json-schema';
 import { ERROR_STATUS_BY_CODE, errorBodySchema } from '@vigenta/core';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import serverPackage from '../../../package.json';
 import type { Route, Schema } from './route';
 
-type JsonSchema = z.core.JSONSchema.BaseSchema;
-
-/** The date only feeds refinements, which JSON Schema does not express. */
+/** The date only feeds checks, which JSON Schema does not express. */
 const ARBITRARY_DATE = '2027-01-01';
 
-function toJsonSchema(schema: Schema): JsonSchema {
-  const { $schema, ...jsonSchema } = z.toJSONSchema(schema, {
-    io: 'input',
-    override({ jsonSchema: node }) {
-      if (node.format !== undefined) delete node.pattern;
-      if (node.minimum === Number.MIN_SAFE_INTEGER) delete node.minimum;
-      if (node.maximum === Number.MAX_SAFE_INTEGER) delete node.maximum;
-    },
+function describeSchema(schema: Schema): JsonSchema {
+  const { $schema, ...jsonSchema } = toJsonSchema(schema, {
+    target: 'draft-2020-12',
+    typeMode: 'input',
+    ignoreActions: ['check', 'normalize', 'to_lower_case', 'trim'],
   });
   return jsonSchema;
 }
 
 function describeJsonContent(schema: Schema): object {
-  return { 'application/json': { schema: toJsonSchema(schema) } };
+  return { 'application/json': { schema: describeSchema(schema) } };
 }
 
 function describeParameters(location: 'path' | 'query', schema: Schema | undefined): object[] {
   if (schema === undefined) return [];
-  const { properties = {}, required = [] } = toJsonSchema(schema);
+  const { properties = {}, required = [] } = describeSchema(schema);
   return Object.entries(properties).map(([name, property]) => ({
     name,
     in: location,
@@ -40,7 +36,7 @@ function describeRequestBody({ body, hasUpload }: Route): object | undefined {
   const bodySchema = typeof body === 'function' ? body(ARBITRARY_DATE) : body;
   if (!hasUpload) return bodySchema && { required: true, content: describeJsonContent(bodySchema) };
 
-  const { properties, required = [] } = toJsonSchema(bodySchema ?? z.object({}));
+  const { properties, required = [] } = describeSchema(bodySchema ?? v.object({}));
   const file = { type: 'string', contentMediaType: 'application/octet-stream' };
   const schema = {
     type: 'object',

@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import { idSchema, type IsoDate, type UserRole } from '@vigenta/core';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Context } from '../context';
 import type { RateLimit } from '../rateLimiter';
 import type { Upload } from './upload';
@@ -20,7 +20,7 @@ export interface BinaryBody {
   stream: Readable;
 }
 
-export type Schema<Output = unknown> = z.core.$ZodType<Output>;
+export type Schema<Output = unknown> = v.GenericSchema<unknown, Output>;
 
 type ResponseDefinition =
   | { status: 200 | 201; schema: Schema }
@@ -74,4 +74,4 @@ export function defineRoute<
   return definition as Route;
 }
 
-export const idParamsSchema = z.object({ id: idSchema });
+export const idParamsSchema = v.object({ id: idSchema });

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { getFieldErrors, type IsoDate } from '@vigenta/core';
 import express, { type Request, type Response, type Router } from 'express';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Context } from '../context';
 import { createNotFoundError, RequestError } from '../errors';
 import type { BinaryBody, Caller, Route, Schema } from './route';
@@ -20,9 +20,9 @@ interface CallerServices {
 }
 
 function parseInput(schema: Schema, input: unknown): unknown {
-  const result = z.safeParse(schema, input);
-  if (result.success) return result.data;
-  const fields = getFieldErrors(result.error);
+  const result = v.safeParse(schema, input);
+  if (result.success) return result.output;
+  const fields = getFieldErrors(result.issues);
   const descriptions = Object.entries(fields).map(([name, code]) => `${name} (${code})`);
   throw new RequestError('invalid_request', `Invalid fields: ${descriptions.join(', ')}.`, {
     fields,
@@ -31,9 +31,9 @@ function parseInput(schema: Schema, input: unknown): unknown {
 
 /** A malformed path parameter names no resource, so it is 404 and not 400. */
 function parseParams(schema: Schema, params: unknown): unknown {
-  const result = z.safeParse(schema, params);
+  const result = v.safeParse(schema, params);
   if (!result.success) throw createNotFoundError();
-  return result.data;
+  return result.output;
 }
 
 async function sendResult(route: Route, response: Response, result: unknown): Promise<void> {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { createDocumentFieldsSchema, type DocumentFields } from '@vigenta/core';
 import { useEffect } from 'react';
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
@@ -26,7 +26,7 @@ export function useDocumentForm(draft: Draft): { form: DocumentForm; submission:
   const today = useToday();
   const form = useForm({
     // The schema also accepts null and absent values, which the form never holds.
-    resolver: zodResolver(createDocumentFieldsSchema(today)) as Resolver<
+    resolver: valibotResolver(createDocumentFieldsSchema(today)) as Resolver<
       DraftValues,
       unknown,
       DocumentFields

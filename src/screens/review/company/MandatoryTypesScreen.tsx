@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import {
   MANDATORY_TYPE_OPTIONS,
   mandatoryTypesRequestSchema,
@@ -46,7 +46,7 @@ function MandatoryTypesForm({ savedTypes }: { savedTypes: MandatoryType[] }): Re
   const { data: overview } = useGetFleetOverviewQuery();
   const [saveMandatoryTypes] = useSaveMandatoryTypesMutation();
   const form = useForm({
-    resolver: zodResolver(mandatoryTypesRequestSchema),
+    resolver: valibotResolver(mandatoryTypesRequestSchema),
     defaultValues: { mandatoryTypes: savedTypes },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'mandatoryTypes' });

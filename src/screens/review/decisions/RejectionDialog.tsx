@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { reviewRequestSchema, type ReviewRequest } from '@vigenta/core';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -35,7 +35,7 @@ export function RejectionDialog({
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
   const form = useForm({
-    resolver: zodResolver(reviewRequestSchema),
+    resolver: valibotResolver(reviewRequestSchema),
     defaultValues: { decision: 'rejected', reason: '', revision },
   });
   const reason = useWatch({ control: form.control, name: 'reason' });

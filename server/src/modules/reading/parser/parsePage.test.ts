@@ -1,5 +1,6 @@
 import { pageReadingSchema } from '@vigenta/core';
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { splitTextLines } from '../textLine';
 import { parsePage } from './parsePage';
@@ -221,7 +222,7 @@ it('returns a valid reading for any arrangement of card text', () => {
   const property = fc.property(
     fc.array(fc.constantFrom(...tokens), { size: 'medium' }),
     (words) => {
-      expect(pageReadingSchema.safeParse(parseText(words.join(' '))).error).toBeUndefined();
+      expect(v.safeParse(pageReadingSchema, parseText(words.join(' '))).issues).toBeUndefined();
     },
   );
 
