@@ -16,7 +16,7 @@ import { useProfileForm } from './useProfileForm';
 
 export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();
-  const { signOut } = useDriverAccountActions();
+  const { signOut, deleteAccount } = useDriverAccountActions();
   const profileQuery = useGetProfileQuery();
   // A returning driver also passes through here, until the server has sent the profile.
   const isProfileMissing = useAppSelector((state) => state.accountCache.profile === null);
@@ -46,6 +46,7 @@ export function ProfileSetupScreen(): ReactElement {
         <>
           <Text color="muted">{t('profile.setupMessage')}</Text>
           <ProfileFields form={form} />
+          <TextButton label={t('settings.deleteAccount')} color="danger" onPress={deleteAccount} />
         </>
       ) : (
         <QueryFallback query={profileQuery} />

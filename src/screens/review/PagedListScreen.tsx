@@ -11,6 +11,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 interface PagedQuery extends QueryStatus {
   hasNextPage: boolean;
   fetchNextPage(): unknown;
+  refetch(): { unwrap(): Promise<unknown> };
 }
 
 interface PagedListScreenProps<T> {
@@ -32,7 +33,7 @@ export function PagedListScreen<T>({
   getItemKey,
   renderItem,
 }: PagedListScreenProps<T>): ReactElement {
-  const refreshControl = useRefreshControl(async () => query.refetch());
+  const refreshControl = useRefreshControl(() => query.refetch().unwrap());
   // A row that moves between two page requests arrives in both pages.
   const uniqueItems = [...new Map(items?.map((item) => [getItemKey(item), item])).values()];
   const hasMorePages = items !== undefined && query.hasNextPage;

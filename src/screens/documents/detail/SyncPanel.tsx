@@ -11,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useDriverData } from '../../../hooks/useDriverData';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { isConflict } from '../../../uploads/wallet/syncFailures';
 import type { SyncFailure, WalletDocument } from '../../../uploads/walletTypes';
 import { useDocumentActions } from '../useDocumentActions';
 
@@ -79,10 +80,7 @@ function FailureBanner({
     if (isConfirmed) await wallet.discardChanges(document.id).catch(showError);
   }
 
-  const isConflict = ['changed_remotely', 'deleted_remotely', 'already_renewed'].includes(
-    failure.code,
-  );
-  const actions: BannerAction[] = isConflict
+  const actions: BannerAction[] = isConflict(failure)
     ? [
         { label: t('sync.keepMine'), onPress: resubmitDocument },
         { label: t('sync.keepTheirs'), onPress: discardChanges },
@@ -100,7 +98,7 @@ function FailureBanner({
     <Banner
       tone="warning"
       icon="warning"
-      title={isConflict ? t('sync.conflict') : title}
+      title={isConflict(failure) ? t('sync.conflict') : title}
       message={t(`errors.${failure.code}`)}
       actions={actions}
     />

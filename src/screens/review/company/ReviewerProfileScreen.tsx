@@ -18,7 +18,7 @@ export function ReviewerProfileScreen(): ReactElement {
   const query = useGetCompanyQuery();
   const company = query.data;
   return (
-    <Screen onRefresh={async () => query.refetch()}>
+    <Screen onRefresh={() => query.refetch().unwrap()}>
       <PageTitle>{t('tabs.Profile')}</PageTitle>
       {company ? (
         <>

@@ -51,14 +51,17 @@ function useReviewDecision(
         showError(OFFLINE_FAILURE);
         return;
       }
-      void showOverlay((close) => (
-        <RejectionDialog
-          subject={subject}
-          revision={revision}
-          onSubmit={(request) => submitDecision(request).then(() => close(null))}
-          onCancel={() => close(null)}
-        />
-      ));
+      void showOverlay(
+        (close) => (
+          <RejectionDialog
+            subject={subject}
+            revision={revision}
+            onSubmit={(request) => submitDecision(request).then(() => close(null))}
+            onCancel={() => close(null)}
+          />
+        ),
+        { isDismissible: false },
+      );
     },
   };
 }

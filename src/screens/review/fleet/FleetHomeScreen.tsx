@@ -24,10 +24,10 @@ export function FleetHomeScreen(): ReactElement {
   const companyQuery = useGetCompanyQuery();
   const overviewQuery = useGetFleetOverviewQuery();
   const companyName = companyQuery.data?.name ?? 'Vigenta';
-  const refetch = (): Promise<unknown> =>
-    Promise.all([companyQuery.refetch(), overviewQuery.refetch()]);
+  const queries = [companyQuery, overviewQuery];
+  const refetch = (): void => queries.forEach((query) => query.refetch());
   return (
-    <Screen onRefresh={refetch}>
+    <Screen onRefresh={() => Promise.all(queries.map((query) => query.refetch().unwrap()))}>
       <GreetingHeader
         fullName={companyName}
         displayName={companyName}
