@@ -1,7 +1,5 @@
 import express, { type Express } from 'express';
-import type { startDevServer } from '../server/startDevServer';
-
-type DevServer = Awaited<ReturnType<typeof startDevServer>>;
+import type { DevServer } from '../server/startDevServer';
 
 /** Gives the preview's panel access to the dev server's mailbox and clock. */
 export function createControlApi({ mailbox, clock, runReminderJob }: DevServer): Express {

@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface Emitter<T> {
+interface Emitter<T> {
   emit(value: T): void;
   subscribe(listener: (value: T) => void): Unsubscribe;
 }

@@ -19,7 +19,7 @@ const OFFSET_PAGINATION = {
   getNextPageParam: (lastPage: { nextOffset: number | null }): number | null => lastPage.nextOffset,
 };
 
-export const reviewApi = backendApi.injectEndpoints({
+const reviewApi = backendApi.injectEndpoints({
   endpoints: (build) => ({
     getCompany: build.query<Company, void>({
       queryFn: createQueryFunction(({ backend }) => backend.review.getCompany()),
