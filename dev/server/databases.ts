@@ -31,6 +31,10 @@ async function runMaintenance(operation: (client: pg.Client) => Promise<unknown>
   }
 }
 
+export function assertDatabaseServerReachable(): Promise<void> {
+  return runMaintenance((client) => client.query('SELECT 1'));
+}
+
 /** Creates the database unless it exists, and returns its URL. */
 export async function ensureDatabase(databaseName: string): Promise<string> {
   await runMaintenance(async (client) => {
