@@ -1,4 +1,5 @@
 // Writes the README's screenshots from the running app and the sample data.
+import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { seedDatabase } from '../dev/seed/seedDatabase';
 import { TEST_EMAILS, TEST_PASSWORD } from '../dev/seed/testLogins';
@@ -64,6 +65,7 @@ await reviewerPhone.openTab('Drivers');
 await captureScreen(reviewerPhone);
 await reviewerPhone.tapControl(/^Pending/, 'radio');
 await reviewerPhone.tapControl(/Lucía Navarro/);
+await expect(reviewerPhone.getByRole('button', 'Approve driver')).toBeEnabled();
 await captureScreen(reviewerPhone);
 await captureScreen(
   await openPhone(TEST_EMAILS.approvedDriver, { locale: 'es-ES', colorScheme: 'dark' }),

@@ -9,6 +9,9 @@ import {
 import { SIMULATOR_STORAGE_KEY, type SimulatorState } from '../../dev/preview/simulator';
 import type { Deployment } from './deployment';
 
+/** Longer than the gap between two consecutive page downloads. */
+const NETWORK_IDLE_MS = 500;
+
 type Role = Parameters<Page['getByRole']>[0];
 type Name = string | RegExp;
 
@@ -31,13 +34,16 @@ export class Phone {
   readonly consoleErrors: string[] = [];
   readonly pendingRequests = new Set<Request>();
   tapCount = 0;
+  private lastResponseTime = 0;
 
   private constructor(readonly page: Page) {
     page.on(
       'request',
       (request) => request.url().includes('/api/') && this.pendingRequests.add(request),
     );
-    page.on('requestfinished', (request) => this.pendingRequests.delete(request));
+    page.on('requestfinished', (request) => {
+      if (this.pendingRequests.delete(request)) this.lastResponseTime = performance.now();
+    });
     page.on('requestfailed', (request) => this.pendingRequests.delete(request));
     page.on('pageerror', (error) => this.consoleErrors.push(error.stack ?? error.message));
     page.on('console', (message) => {
@@ -192,7 +198,10 @@ export class Phone {
           const html = await this.page.evaluate(() =>
             document.fonts.ready.then(() => document.body.innerHTML),
           );
-          const isStable = html === previousHtml && this.pendingRequests.size === 0;
+          const isNetworkIdle =
+            this.pendingRequests.size === 0 &&
+            performance.now() - this.lastResponseTime > NETWORK_IDLE_MS;
+          const isStable = html === previousHtml && isNetworkIdle;
           previousHtml = html;
           return isStable;
         },
